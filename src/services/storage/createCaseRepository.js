@@ -1,0 +1,55 @@
+import * as queries from "./caseQueries";
+import * as writes from "./caseWrites";
+
+export function createCaseRepository({ withConnection, withTransaction }) {
+  const listeners = new Set();
+
+  function runQuery(query, ...args) {
+    return withConnection((connection) => query(connection, ...args));
+  }
+
+  function runWrite(write, ...args) {
+    return withTransaction((connection) => write(connection, ...args));
+  }
+
+  function notifyListeners(change) {
+    [...listeners].forEach((listener) => listener(change));
+  }
+
+  return {
+    getRecord: (caseId) => runQuery(queries.getRecord, caseId),
+    listCases: (pageRequest) => runQuery(queries.listCases, pageRequest),
+    listRecords: (pageRequest) => runQuery(queries.listRecords, pageRequest),
+    countCasesByState: (filter) => runQuery(queries.countCasesByState, filter),
+    countCasesSince: (isoTime) => runQuery(queries.countCasesSince, isoTime),
+    countDecisionsByLevel: () => runQuery(queries.countDecisionsByLevel),
+
+    async saveDraft(triageCase, evaluation) {
+      await runWrite(writes.saveDraft, triageCase, evaluation);
+      notifyListeners({});
+    },
+
+    async saveDecision(decision) {
+      await runWrite(writes.saveDecision, decision);
+      notifyListeners({});
+    },
+
+    async deleteCase(caseId) {
+      await runWrite(writes.deleteCase, caseId);
+      notifyListeners({ deletedCaseId: caseId });
+    },
+
+    async deleteAllCases() {
+      await runWrite(writes.deleteAllCases);
+      notifyListeners({});
+    },
+
+    /** Calls `listener` after each committed write. Returns the unsubscribe function. */
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+  };
+}
