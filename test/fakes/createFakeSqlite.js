@@ -2,7 +2,6 @@ import { Buffer } from "node:buffer";
 import { readFileSync } from "node:fs";
 import initSqlJs from "sql.js/dist/sql-wasm.js";
 
-const CONNECTION_PRAGMAS = ["foreign_keys", "secure_delete", "max_page_count"];
 const MAX_PAGE_COUNT = 2 ** 30;
 
 // The binary is passed in, so that loading uses neither fetch nor a timer.
@@ -82,11 +81,10 @@ export async function createFakeSqlite() {
   const { Database } = await initSqlJs({ wasmBinary });
   const executedStatements = [];
   let database = new Database();
+  let corruptBytes = null;
   let isOpen = false;
   let isDiskFull = false;
   let shouldFail = () => false;
-
-  const getPragma = (name) => database.exec(`PRAGMA ${name}`)[0].values[0][0];
 
   // SQLite raises a max_page_count below the file's size to that size.
   function applyDiskLimit() {
@@ -100,15 +98,20 @@ export async function createFakeSqlite() {
     }
   }
 
-  function replaceFile(bytes) {
+  // export() copies the pages unchanged, but rejects a file that is not a database.
+  function readFileBytes() {
+    return Buffer.from(corruptBytes ?? database.export());
+  }
+
+  function loadFile(bytes) {
     database.close();
     database = new Database(bytes);
   }
 
   return {
     async openDatabaseAsync() {
-      // export() closes and reopens the file, which resets the PRAGMAs of the connection.
-      database.export();
+      // Reloading resets the PRAGMAs, as a new connection does.
+      loadFile(readFileBytes());
       isOpen = true;
       if (isDiskFull) {
         applyDiskLimit();
@@ -126,7 +129,8 @@ export async function createFakeSqlite() {
       if (isOpen) {
         throw new Error(`Unable to delete the database ${databaseName} that is currently open.`);
       }
-      replaceFile();
+      corruptBytes = null;
+      loadFile();
     },
 
     /** Every { sql, params } received so far, including BEGIN, COMMIT and failed statements. */
@@ -159,7 +163,8 @@ export async function createFakeSqlite() {
     },
 
     corruptFile() {
-      replaceFile(new Uint8Array(4096).fill(0x78));
+      corruptBytes = Buffer.alloc(4096, "x");
+      loadFile(readFileBytes());
     },
 
     setUserVersion(version) {
@@ -167,14 +172,7 @@ export async function createFakeSqlite() {
     },
 
     /** Returns the file as a Buffer. */
-    readFileBytes() {
-      const pragmas = isOpen
-        ? CONNECTION_PRAGMAS.map((name) => `PRAGMA ${name} = ${getPragma(name)};`)
-        : [];
-      const bytes = Buffer.from(database.export());
-      pragmas.forEach((pragma) => database.exec(pragma));
-      return bytes;
-    },
+    readFileBytes,
 
     /** Runs `sql` without fault injection and returns its rows. */
     selectRows(sql, params = []) {

@@ -60,11 +60,12 @@ export async function saveDecision(connection, decision) {
   ]);
 }
 
-// Evaluations and decisions are deleted by ON DELETE CASCADE.
+// The evaluation and the decision are deleted by ON DELETE CASCADE.
 export async function deleteCase(connection, caseId) {
   await connection.runAsync("DELETE FROM cases WHERE id = ?", [caseId]);
 }
 
+// Emptying the child tables first is faster than a cascade for each case.
 export async function deleteAllCases(connection) {
-  await connection.execAsync("DELETE FROM cases");
+  await connection.execAsync("DELETE FROM decisions; DELETE FROM evaluations; DELETE FROM cases;");
 }

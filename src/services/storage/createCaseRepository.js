@@ -16,6 +16,12 @@ export function createCaseRepository({ withConnection, withTransaction }) {
     [...listeners].forEach((listener) => listener(change));
   }
 
+  // secure_delete overwrites a deleted row, but not the stale copies left by page rebalancing.
+  // VACUUM cannot run in a transaction: if it fails, the deletion stays committed.
+  function vacuumDatabase() {
+    return withConnection((connection) => connection.execAsync("VACUUM"));
+  }
+
   return {
     getRecord: (caseId) => runQuery(queries.getRecord, caseId),
     listCases: (pageRequest) => runQuery(queries.listCases, pageRequest),
@@ -37,11 +43,13 @@ export function createCaseRepository({ withConnection, withTransaction }) {
     async deleteCase(caseId) {
       await runWrite(writes.deleteCase, caseId);
       notifyListeners({ deletedCaseId: caseId });
+      await vacuumDatabase();
     },
 
     async deleteAllCases() {
       await runWrite(writes.deleteAllCases);
       notifyListeners({});
+      await vacuumDatabase();
     },
 
     /** Calls `listener` after each committed write. Returns the unsubscribe function. */
