@@ -24,3 +24,14 @@ export function parseOverride({ finalLevel, reasonText, suggestedLevel }) {
     reasonError: reason.error,
   };
 }
+
+export function isLowerAcuityOverride(finalLevel, suggestedLevel) {
+  return finalLevel !== null && compareAcuity(finalLevel, suggestedLevel) === "lower";
+}
+
+/** Returns the stored banners, after the one that is derived from the decision. */
+export function getRecordBanners({ evaluation, decision }) {
+  return decision && isLowerAcuityOverride(decision.finalLevel, evaluation.suggestedLevel)
+    ? ["lowerAcuityOverride", ...evaluation.banners]
+    : evaluation.banners;
+}

@@ -26,6 +26,9 @@ export const REASONS = Object.fromEntries([
   ...describeTableReasons("news2Floor", NEWS2_FLOORS),
 ]);
 
+// The rules that can be steps of a rule path, in evaluation order.
+export const PATH_RULE_IDS = [...new Set(Object.values(REASONS).map(({ ruleId }) => ruleId))];
+
 // Banner code to the id of the rule that explains it.
 export const BANNER_RULE_IDS = {
   news2High: "news2Floor",
