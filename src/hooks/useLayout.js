@@ -1,0 +1,22 @@
+import { createContext, useContext } from "react";
+import { useWindowDimensions } from "react-native";
+
+import { LAYOUT } from "../constants/theme";
+
+// The width of the enclosing Pane in points, or null outside one.
+export const PaneWidthContext = createContext(null);
+
+/** Larger text counts as less width, so it gets the layout of a smaller screen. */
+export function useLayout() {
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const width = useContext(PaneWidthContext) ?? windowWidth;
+  const scaledWidth = width / Math.max(fontScale, 1);
+  return {
+    width,
+    fontScale,
+    hasRail: windowWidth >= LAYOUT.railMinWidth,
+    isNarrow: scaledWidth <= LAYOUT.narrowMaxWidth,
+    isSplit: scaledWidth >= LAYOUT.splitMinWidth,
+    isWide: scaledWidth >= LAYOUT.wideMinWidth,
+  };
+}
