@@ -1,0 +1,30 @@
+import { StyleSheet, View } from "react-native";
+
+import { LAYOUT, SPACING } from "../../constants/theme";
+import { useTheme } from "../../hooks/useTheme";
+import { SafeEdges } from "./SafeEdges";
+
+/** The fixed bar at the bottom of a screen. */
+export function ActionBar({ children }) {
+  const { colors } = useTheme();
+  return (
+    <SafeEdges
+      hasBottom
+      style={[styles.bar, { backgroundColor: colors.surface, borderTopColor: colors.divider }]}
+    >
+      <View style={styles.content}>{children}</View>
+    </SafeEdges>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderTopWidth: 1 },
+  content: {
+    width: "100%",
+    maxWidth: LAYOUT.columnMaxWidth,
+    alignSelf: "center",
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    gap: SPACING.sm,
+  },
+});

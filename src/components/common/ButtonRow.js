@@ -1,0 +1,18 @@
+import { Children } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { SPACING } from "../../constants/theme";
+
+/** Stretches buttons across a row, and wraps those that do not fit. */
+export function ButtonRow({ children }) {
+  return (
+    <View style={styles.row}>
+      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.md, rowGap: SPACING.sm },
+  cell: { flexGrow: 1, maxWidth: "100%" },
+});

@@ -1,0 +1,20 @@
+import { StyleSheet, View } from "react-native";
+
+import { RADIUS } from "../../constants/theme";
+import { useTheme } from "../../hooks/useTheme";
+import { Icon } from "./Icon";
+
+export function IconCircle({ name, toneName = "info", diameter = 40 }) {
+  const tone = useTheme().tones[toneName];
+  return (
+    <View
+      style={[styles.circle, { width: diameter, height: diameter, backgroundColor: tone.fill }]}
+    >
+      <Icon name={name} size={diameter / 2} color={tone.text} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  circle: { alignItems: "center", justifyContent: "center", borderRadius: RADIUS.round },
+});

@@ -1,0 +1,29 @@
+import { StyleSheet, View } from "react-native";
+
+import { SPACING } from "../../constants/theme";
+import { AppText } from "./AppText";
+import { LinkButton } from "./LinkButton";
+
+/** A heading between cards, with an optional `link` of { label, onPress } at its end. */
+export function SectionTitle({ title, link }) {
+  return (
+    <View style={[styles.row, link && styles.rowWithLink]}>
+      <AppText role="heading" size="title" isBold style={styles.title}>
+        {title}
+      </AppText>
+      {link && <LinkButton {...link} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: SPACING.sm,
+  },
+  // The link's touch target extends into the gaps between the cards.
+  rowWithLink: { marginVertical: -SPACING.md },
+  title: { flexShrink: 1 },
+});

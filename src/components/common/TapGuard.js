@@ -1,0 +1,34 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+export const TAP_GUARD_MS = 450;
+
+/**
+ * Absorbs touches for TAP_GUARD_MS after its screen gains focus, so that the second tap of a
+ * double tap cannot reach the control that appears under the finger.
+ */
+export function TapGuard({ style = styles.fill, children }) {
+  const [isEnabled, setIsEnabled] = useState(false);
+
+  useFocusEffect(
+    useCallback(() => {
+      const timeoutId = setTimeout(() => setIsEnabled(true), TAP_GUARD_MS);
+      return () => {
+        clearTimeout(timeoutId);
+        setIsEnabled(false);
+      };
+    }, []),
+  );
+
+  return (
+    <View collapsable={false} style={[style, !isEnabled && styles.blocked]}>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  blocked: { pointerEvents: "box-only" },
+});
