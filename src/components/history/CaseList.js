@@ -1,0 +1,57 @@
+import { useEffect, useRef } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { LAYOUT, SPACING } from "../../constants/theme";
+import { QueryState } from "../common/QueryState";
+import { SafeEdges } from "../common/SafeEdges";
+
+function getItemKey(item) {
+  return item.id;
+}
+
+/** The virtualized rows of a useCaseList result, or its loading, error or empty state. */
+export function CaseList({ list, renderRow, emptyState, hasBottomInset }) {
+  const listRef = useRef(null);
+  const insets = useSafeAreaInsets();
+  const loadedFilter = list.data?.filter;
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [loadedFilter]);
+
+  if (list.data === undefined) {
+    return <QueryState query={list} />;
+  }
+  if (list.data.items.length === 0) {
+    return emptyState;
+  }
+  return (
+    <SafeEdges style={styles.fill}>
+      <FlatList
+        ref={listRef}
+        testID="case-list"
+        data={list.data.items}
+        keyExtractor={getItemKey}
+        renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
+        onEndReached={list.loadMore}
+        windowSize={5}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, hasBottomInset && { paddingBottom: insets.bottom }]}
+      />
+    </SafeEdges>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { paddingBottom: SPACING.md },
+  content: {
+    width: "100%",
+    maxWidth: LAYOUT.columnMaxWidth,
+    alignSelf: "center",
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+  },
+});

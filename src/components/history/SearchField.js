@@ -1,0 +1,47 @@
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { SPACING } from "../../constants/theme";
+import { Icon } from "../common/Icon";
+import { IconButton } from "../common/IconButton";
+import { TextField } from "../common/TextField";
+
+const DEBOUNCE_MS = 150;
+
+/** Holds its own text, so that typing does not re-render the list. `onSearch` must be stable. */
+export function SearchField({ initialText, onSearch }) {
+  const { t } = useTranslation();
+  const [text, setText] = useState(initialText);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => onSearch(text), DEBOUNCE_MS);
+    return () => clearTimeout(timeoutId);
+  }, [text, onSearch]);
+
+  return (
+    <TextField
+      aria-label={t("history.search")}
+      placeholder={t("history.search")}
+      value={text}
+      onChangeText={setText}
+      returnKeyType="search"
+      autoCorrect={false}
+      autoCapitalize="none"
+      startAccessory={<Icon name="search" style={styles.icon} />}
+      endAccessory={
+        text !== "" && (
+          <IconButton
+            icon="close-circle"
+            label={t("history.clearSearch")}
+            onPress={() => setText("")}
+          />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  icon: { paddingHorizontal: SPACING.md, marginEnd: -SPACING.lg },
+});

@@ -1,0 +1,62 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { useCaseCounts } from "../../hooks/useCaseCounts";
+import { useExport } from "../../hooks/useExport";
+import { useServices } from "../../hooks/useServices";
+import { deleteAllCases } from "../../services/caseService";
+import { showToast } from "../../stores/toastStore";
+import { ExportProgress } from "../common/ExportProgress";
+import { ListCard } from "../common/ListCard";
+import { ListRow } from "../common/ListRow";
+import { TypedConfirmDialog } from "../common/TypedConfirmDialog";
+
+export function DataCard() {
+  const { t } = useTranslation();
+  const services = useServices();
+  const caseCount = useCaseCounts().data?.all;
+  const [exportJson, progress] = useExport("json");
+  const [isDeleteOpen, setIsDeleteOpen] = useState(false);
+
+  const [deleteAll, isDeleting] = useAsyncAction(async () => {
+    await deleteAllCases(services);
+    setIsDeleteOpen(false);
+    showToast("toast.allDeleted");
+  }, "toast.deleteFailed");
+
+  return (
+    <>
+      <ListCard>
+        <ListRow
+          icon="share-outline"
+          title={t("settings.export")}
+          subtitle={
+            caseCount
+              ? t("settings.exportCases", { cases: t("common.caseCount", { count: caseCount }) })
+              : t("settings.exportFormat")
+          }
+          onPress={exportJson}
+        />
+        {progress && <ExportProgress progress={progress} />}
+        <ListRow
+          icon="trash-outline"
+          title={t("settings.deleteAll")}
+          subtitle={t("settings.deleteAllSubtitle")}
+          isDestructive
+          onPress={() => setIsDeleteOpen(true)}
+        />
+      </ListCard>
+      {isDeleteOpen && (
+        <TypedConfirmDialog
+          title={t("settings.deleteAllTitle")}
+          message={t("settings.deleteAllMessage")}
+          confirmLabel={t("settings.deleteAllConfirm")}
+          isBusy={isDeleting}
+          onCancel={() => setIsDeleteOpen(false)}
+          onConfirm={deleteAll}
+        />
+      )}
+    </>
+  );
+}
