@@ -1,0 +1,49 @@
+import { registerRootComponent } from "expo";
+import * as SQLite from "expo-sqlite";
+import { StyleSheet, View } from "react-native";
+import { v4 as generateUuid } from "uuid";
+
+import App from "../App";
+import appConfig from "../app.json";
+import { getDeviceLanguage } from "../src/services/platform/getDeviceLanguage";
+import { createStorage } from "../src/services/storage/createStorage";
+import { browserFileSharing } from "./browserFileSharing";
+import { browserLayoutDirection } from "./browserLayoutDirection";
+import { emulateNativeApis } from "./emulateNativeApis";
+import { insertSampleCases } from "./sampleCases";
+
+const isRightToLeft = browserLayoutDirection.isRightToLeft();
+const fontScale = Number(new URLSearchParams(location.search).get("fontScale") ?? 1);
+emulateNativeApis({ isRightToLeft, fontScale });
+
+const services = {
+  ...createStorage(SQLite),
+  fileSharing: browserFileSharing,
+  layoutDirection: browserLayoutDirection,
+  restartApp: async () => location.reload(),
+  getDeviceLanguage,
+  getCurrentTime: () => new Date(),
+  generateId: () => generateUuid(),
+  appVersion: appConfig.expo.version,
+};
+
+// For the browser console and the browser tests.
+window.farz = {
+  services,
+  insertSampleCases: (caseCount) =>
+    insertSampleCases(services.caseRepository, caseCount, new Date()),
+};
+
+function Preview() {
+  return (
+    <View dir={isRightToLeft ? "rtl" : "ltr"} style={styles.root}>
+      <App services={services} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});
+
+registerRootComponent(Preview);
