@@ -47,6 +47,12 @@ export function createPreviewDriver(page, language) {
 
     press: (key, values) => driver.getByRole("button", key, values).click(),
 
+    goBack: () =>
+      page
+        .getByRole("button", { name: t("common.back"), exact: true })
+        .last()
+        .click(),
+
     selectTab: (key, values) => driver.getByRole("tab", key, values).click(),
 
     getInput: (fieldName) => driver.getByRole("textbox", `field.${fieldName}.label`),

@@ -41,7 +41,7 @@ async function tourCaseEntry(driver, visit) {
   await driver.press("caseEntry.help.link");
   await visit("entry-help");
   await driver.press("common.close");
-  await driver.press("common.back");
+  await driver.goBack();
   await visit("entry-discard");
   await driver.press("common.keepEditing");
   await driver.fillCase({ spo2: "86", tempC: "38.5" });
@@ -56,7 +56,7 @@ async function tourResult(driver, visit) {
   await driver.fillCase({ ...BREATHLESS_ADULT, tempC: "" });
   await driver.evaluate();
   await visit("result-incomplete");
-  await driver.press("common.back");
+  await driver.goBack();
   await driver.fillCase({
     ageYears: "2",
     systolicBp: "96",
@@ -72,7 +72,7 @@ async function tourResult(driver, visit) {
   await visit("result");
   await driver.press("banner.news2High.title", { highMinTotal: 7 });
   await visit("rule-detail");
-  await driver.press("common.back");
+  await driver.goBack();
   await driver.press("result.override");
   await visit("override-blank");
   await driver.chooseLevel("level.finalLevel", 4);
@@ -116,8 +116,8 @@ async function tourReview(driver, visit) {
   await driver.acceptDisclaimer();
   await driver.press("preset.minorWound");
   await driver.evaluate();
-  await driver.press("common.back");
-  await driver.press("common.back");
+  await driver.goBack();
+  await driver.goBack();
   await driver.selectTab("tab.History");
   await driver.press("review.title");
   await visit("review-empty");
@@ -152,7 +152,7 @@ async function tourSettings(driver, visit) {
   await driver.press("common.cancel");
   await driver.press("disclaimer.title");
   await visit("disclaimer-review");
-  await driver.press("common.back");
+  await driver.goBack();
   await breakService(driver, "caseRepository", "listRecords", { isPending: true });
   await driver.press("settings.export");
   await visit("settings-exporting");

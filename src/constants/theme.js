@@ -7,6 +7,8 @@ export const SPACING = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 }
 export const RADIUS = { badge: 6, control: 8, card: 12, sheet: 20, round: 999 };
 export const ICON_SIZES = { sm: 16, md: 20, lg: 24, xl: 40 };
 export const TOUCH_TARGET_SIZE = 48;
+// A touch target inside a 1-point border.
+export const CONTROL_HEIGHT = TOUCH_TARGET_SIZE + 2;
 export const PRESSED_OPACITY = 0.6;
 export const CARD_SHADOW = "0 1px 2px rgba(15, 22, 32, 0.1)";
 

@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
   tab: { alignItems: "center", justifyContent: "center" },
   bar: { borderTopWidth: 1 },
   barTabs: { flexDirection: "row" },
-  barTab: { flex: 1, paddingTop: SPACING.xs },
+  barTab: { flex: 1, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
   rail: { borderEndWidth: 1 },
   railTabs: { width: LAYOUT.railWidth },
   railTab: { minHeight: 64 },

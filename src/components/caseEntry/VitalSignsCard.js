@@ -37,7 +37,7 @@ export function VitalSignsCard() {
         end={<ChoiceField fieldName="onOxygen" />}
       />
       <ChoiceField fieldName="consciousness" isAbbreviated />
-      <NumberField fieldName="pain" hint={t("field.pain.hint")} />
+      <PairRow start={<NumberField fieldName="pain" hint={t("field.pain.hint")} />} />
     </Card>
   );
 }

@@ -2,6 +2,7 @@ import { StyleSheet } from "react-native";
 import { Button } from "react-native-paper";
 
 import {
+  CONTROL_HEIGHT,
   FONTS,
   RADIUS,
   SINGLE_LINE_MAX_FONT_SCALE,
@@ -49,7 +50,7 @@ export function AppButton({
       accessibilityLabel={label}
       maxFontSizeMultiplier={SINGLE_LINE_MAX_FONT_SCALE}
       style={[styles.button, { borderColor: variantProps.textColor }, style]}
-      contentStyle={styles.content}
+      contentStyle={[styles.content, variantProps.mode === "contained" && styles.borderlessContent]}
       labelStyle={styles.label}
     >
       {formatBidiText(label, theme.isRightToLeft)}
@@ -60,5 +61,6 @@ export function AppButton({
 const styles = StyleSheet.create({
   button: { borderRadius: RADIUS.control, maxWidth: "100%" },
   content: { minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: SPACING.sm },
+  borderlessContent: { minHeight: CONTROL_HEIGHT },
   label: { ...TEXT_SIZES.body, fontFamily: FONTS.bold, marginVertical: SPACING.sm },
 });

@@ -1,7 +1,7 @@
 import { StyleSheet, TextInput, View } from "react-native";
 import { TextInput as PaperTextInput } from "react-native-paper";
 
-import { FONTS, RADIUS, SPACING, TEXT_SIZES, TOUCH_TARGET_SIZE } from "../../constants/theme";
+import { FONTS, RADIUS, SPACING, TEXT_SIZES, CONTROL_HEIGHT } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
 import { FieldLabel } from "./FieldLabel";
 import { FieldMessage } from "./FieldMessage";
@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minWidth: 0,
-    minHeight: TOUCH_TARGET_SIZE,
+    minHeight: CONTROL_HEIGHT,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     fontFamily: FONTS.regular,

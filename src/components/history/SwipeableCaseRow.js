@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import ReanimatedSwipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 
-import { RADIUS, SINGLE_LINE_MAX_FONT_SCALE } from "../../constants/theme";
+import { CARD_SHADOW, RADIUS, SINGLE_LINE_MAX_FONT_SCALE } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
 import { AppText } from "../common/AppText";
 import { Icon } from "../common/Icon";
@@ -73,6 +73,6 @@ export const SwipeableCaseRow = memo(function SwipeableCaseRow({
 });
 
 const styles = StyleSheet.create({
-  container: { borderRadius: RADIUS.card },
+  container: { borderRadius: RADIUS.card, boxShadow: CARD_SHADOW },
   action: { width: 88, alignItems: "center", justifyContent: "center" },
 });

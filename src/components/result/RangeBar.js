@@ -49,6 +49,12 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row" },
   reversedRow: { flexDirection: "row-reverse" },
   bar: { gap: SPACING.xxs, paddingVertical: SPACING.xs },
-  segment: { flex: 1, height: 6, alignItems: "center", borderRadius: RADIUS.round },
+  segment: {
+    flex: 1,
+    height: 6,
+    alignItems: "center",
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADIUS.round,
+  },
   marker: { width: 14, height: 14, borderWidth: 2, borderRadius: RADIUS.round },
 });
