@@ -16,7 +16,7 @@ module.exports = defineConfig({
   use: {
     baseURL: PREVIEW_ORIGIN,
     actionTimeout: 20_000,
-    viewport: { width: 390, height: 844 },
+
     launchOptions: { executablePath: findChromium() },
   },
   projects: [

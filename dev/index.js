@@ -1,3 +1,5 @@
+import "./emulateNativeApis";
+
 import { registerRootComponent } from "expo";
 import * as SQLite from "expo-sqlite";
 import { StyleSheet, View } from "react-native";
@@ -9,12 +11,8 @@ import { getDeviceLanguage } from "../src/services/platform/getDeviceLanguage";
 import { createStorage } from "../src/services/storage/createStorage";
 import { browserFileSharing } from "./browserFileSharing";
 import { browserLayoutDirection } from "./browserLayoutDirection";
-import { emulateNativeApis } from "./emulateNativeApis";
-import { insertSampleCases } from "./sampleCases";
 
-const isRightToLeft = browserLayoutDirection.isRightToLeft();
-const fontScale = Number(new URLSearchParams(location.search).get("fontScale") ?? 1);
-emulateNativeApis({ isRightToLeft, fontScale });
+import { insertSampleCases } from "./sampleCases";
 
 const services = {
   ...createStorage(SQLite),
@@ -36,7 +34,7 @@ window.farz = {
 
 function Preview() {
   return (
-    <View dir={isRightToLeft ? "rtl" : "ltr"} style={styles.root}>
+    <View dir={browserLayoutDirection.isRightToLeft() ? "rtl" : "ltr"} style={styles.root}>
       <App services={services} />
     </View>
   );

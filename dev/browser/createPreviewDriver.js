@@ -4,11 +4,8 @@ import ar from "../../src/i18n/ar.json";
 import en from "../../src/i18n/en.json";
 
 const BIDI_CONTROLS = "[\\u200f\\u2066-\\u2069]*";
-const LOCALES = { en: "en-GB", ar: "ar-SA" };
-
-export function getLocale(language) {
-  return LOCALES[language];
-}
+// Longer than every transition and the tap guard.
+const SETTLE_MS = 600;
 
 function createTranslator(language) {
   const instance = createInstance();
@@ -55,6 +52,8 @@ export function createPreviewDriver(page, language) {
 
     selectTab: (key, values) => driver.getByRole("tab", key, values).click(),
 
+    getRows: () => page.getByTestId("case-row").filter({ visible: true }),
+
     getInput: (fieldName) => driver.getByRole("textbox", `field.${fieldName}.label`),
 
     choose: (groupKey, optionName) =>
@@ -68,10 +67,11 @@ export function createPreviewDriver(page, language) {
 
     /** Opens the preview at the disclaimer. The page's locale must match `language`. */
     async open({ fontScale = 1 } = {}) {
-      const bundle = process.env.PREVIEW_BUNDLE ?? "production";
-      await page.goto(`/preview.html?${bundle}&fontScale=${fontScale}`);
+      await page.goto(`/preview.html?production&fontScale=${fontScale}`);
       await driver.getByRole("checkbox", "disclaimer.understand").waitFor({ timeout: 40_000 });
     },
+
+    waitUntilSettled: () => page.waitForTimeout(SETTLE_MS),
 
     async acceptDisclaimer() {
       await driver.getByRole("checkbox", "disclaimer.understand").click();
@@ -102,8 +102,8 @@ export function createPreviewDriver(page, language) {
     insertSampleCases: (caseCount) =>
       page.evaluate((count) => window.farz.insertSampleCases(count), caseCount),
 
-    /** Drags a History row towards the start of the line. */
-    async swipeRow(row) {
+    /** Drags a History row towards the start of the line, and leaves the mouse button down. */
+    async dragRow(row) {
       await row.hover();
       const { x, y, width, height } = await row.boundingBox();
       const centerX = x + width / 2;
@@ -111,7 +111,6 @@ export function createPreviewDriver(page, language) {
       await page.mouse.move(centerX, centerY);
       await page.mouse.down();
       await page.mouse.move(centerX + (language === "ar" ? 120 : -120), centerY, { steps: 12 });
-      await page.mouse.up();
     },
   };
   return driver;

@@ -87,15 +87,15 @@ async function tourResult(driver, visit) {
 }
 
 async function tourHistory(driver, visit) {
-  const rows = driver.page.getByTestId("case-row").filter({ visible: true });
+  const rows = driver.getRows();
   await driver.acceptDisclaimer();
   await driver.selectTab("tab.History");
   await visit("history-empty");
   await driver.insertSampleCases(SAMPLE_CASE_COUNT);
   await visit("history", { isFullHeight: false });
-  await driver.swipeRow(rows.first());
-  await visit("history-swiped", { isFullHeight: false });
-  await driver.press("common.delete");
+  await driver.dragRow(rows.first());
+  await visit("history-swiped", { isFullHeight: false, isMidGesture: true });
+  await driver.page.mouse.up();
   await visit("history-delete");
   await driver.press("common.cancel");
   await driver.getByRole("textbox", "history.search").fill("zzz");

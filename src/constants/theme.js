@@ -14,6 +14,7 @@ export const CARD_SHADOW = "0 1px 2px rgba(15, 22, 32, 0.1)";
 
 export const LAYOUT = {
   // Widths in points at the default text size; see useLayout.
+  textOnlyMaxWidth: 220,
   narrowMaxWidth: 340,
   wideMinWidth: 680,
   splitMinWidth: 640,
@@ -72,6 +73,7 @@ const LIGHT_PALETTE = {
     header: BRAND_BLUE,
     onHeader: WHITE,
     error: "#9b1c1c",
+    pressedOverlay: "rgba(0, 0, 0, 0.24)",
     backdrop: "rgba(15, 22, 32, 0.55)",
   },
   tones: {
@@ -100,6 +102,7 @@ const DARK_PALETTE = {
     header: "#12314f",
     onHeader: WHITE,
     error: "#ffb4ab",
+    pressedOverlay: "rgba(0, 0, 0, 0.16)",
     backdrop: "rgba(0, 0, 0, 0.65)",
   },
   tones: {

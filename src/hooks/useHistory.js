@@ -29,7 +29,19 @@ export function useHistory() {
     [stateFilter, search],
   );
   const list = useCaseList(filter);
-  const counts = useCaseCounts(search).data;
+  const counts = useCaseCounts(search);
 
-  return { stateFilter, setStateFilter, searchText, setSearchText, list, counts };
+  const reload = () => {
+    list.reload();
+    counts.reload();
+  };
+
+  return {
+    stateFilter,
+    setStateFilter,
+    searchText,
+    setSearchText,
+    list: { ...list, reload },
+    counts: counts.data,
+  };
 }

@@ -15,6 +15,8 @@ export function useLayout() {
     width,
     fontScale,
     hasRail: windowWidth >= LAYOUT.railMinWidth,
+    // Decorative icons give way to the text, so that words do not break.
+    isTextOnly: scaledWidth <= LAYOUT.textOnlyMaxWidth,
     isNarrow: scaledWidth <= LAYOUT.narrowMaxWidth,
     isSplit: scaledWidth >= LAYOUT.splitMinWidth,
     isWide: scaledWidth >= LAYOUT.wideMinWidth,

@@ -6,7 +6,7 @@ const RIGHT_TO_LEFT_MARK = "\u200f";
 const ARABIC_LETTER = /[\u0621-\u064a]/;
 // A term such as NEWS2 or SpO₂, or a value such as ≥7, 36.1–38.0, 87% or 39.4 °C.
 const LEFT_TO_RIGHT_RUN =
-  /[A-Za-z][A-Za-z0-9₂]*(?: [A-Za-z≥≤][A-Za-z0-9₂]*)*|[≥≤<>+]?\d+(?:[.:–]\d+)*(?:%| °C| mmHg)?|°C/g;
+  /[A-Za-z][A-Za-z0-9₂]*(?: [A-Za-z≥≤][A-Za-z0-9₂]*)*|[≥≤<>+]?\d+(?:[.:–]\d+)*(?:%|\s°C|\smmHg)?|°C/g;
 
 function isolateLeftToRight(text) {
   return LEFT_TO_RIGHT_ISOLATE + text + POP_ISOLATE;

@@ -3,7 +3,14 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Chip } from "react-native-paper";
 
-import { FONTS, RADIUS, SPACING, TEXT_SIZES, TOUCH_TARGET_SIZE } from "../../constants/theme";
+import {
+  FONTS,
+  RADIUS,
+  SINGLE_LINE_MAX_FONT_SCALE,
+  SPACING,
+  TEXT_SIZES,
+  TOUCH_TARGET_SIZE,
+} from "../../constants/theme";
 import { COMPLAINT_CODES } from "../../data/complaints";
 import { useTheme } from "../../hooks/useTheme";
 import { formatComplaint } from "../../i18n/caseText";
@@ -23,6 +30,7 @@ export const ComplaintChips = memo(function ComplaintChips({ selectedCode, isExp
         mode="outlined"
         selected={isSelected}
         showSelectedCheck={false}
+        maxFontSizeMultiplier={SINGLE_LINE_MAX_FONT_SCALE}
         onPress={() => onSelect(code, formatComplaint(t, code))}
         style={[styles.chip, isSelected ? selectedStyle : { borderColor: colors.divider }]}
         textStyle={[styles.text, isSelected ? selectedTextStyle : { color: colors.text }]}

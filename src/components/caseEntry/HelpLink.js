@@ -45,5 +45,5 @@ export function HelpLink({ topic, fieldNames }) {
 
 const styles = StyleSheet.create({
   // The touch target extends into the gaps around its row.
-  link: { marginTop: -SPACING.md, marginBottom: -SPACING.md },
+  link: { marginVertical: -SPACING.md },
 });

@@ -15,11 +15,12 @@ import { formatBidiText } from "../../i18n/formatBidiText";
 
 function getVariantProps(variant, { colors, tones }) {
   return {
-    primary: { mode: "contained" },
+    primary: { mode: "contained", rippleColor: colors.pressedOverlay },
     outline: { mode: "outlined", textColor: colors.primary },
     dangerOutline: { mode: "outlined", textColor: colors.error },
     danger: {
       mode: "contained",
+      rippleColor: colors.pressedOverlay,
       buttonColor: tones.destructive.fill,
       textColor: tones.destructive.text,
     },

@@ -2,7 +2,7 @@ import { useMemo } from "react";
 import { StyleSheet, useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
-import { PaperProvider } from "react-native-paper";
+import { PaperProvider, ThemeProvider } from "react-native-paper";
 import { useReducedMotion } from "react-native-reanimated";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 
@@ -33,7 +33,8 @@ export function AppProviders({ services, children }) {
           <ServicesContext value={services}>
             <ThemeContext value={theme}>
               <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
-                {children}
+                {/* PaperProvider resets the animation scale of the theme that it is given. */}
+                <ThemeProvider theme={paperTheme}>{children}</ThemeProvider>
               </PaperProvider>
             </ThemeContext>
           </ServicesContext>

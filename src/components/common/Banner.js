@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { ICON_SIZES, RADIUS, SPACING } from "../../constants/theme";
+import { useLayout } from "../../hooks/useLayout";
 import { useTheme } from "../../hooks/useTheme";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
@@ -9,10 +10,11 @@ import { Touchable } from "./Touchable";
 /** A tinted notice. With `onPress` it is a button that ends in a chevron. */
 export function Banner({ toneName, icon, title, message, onPress, accessibilityHint }) {
   const { fill, text } = useTheme().tones[toneName];
+  const { isTextOnly } = useLayout();
   const style = [styles.banner, { backgroundColor: fill }];
   const content = (
     <>
-      <Icon name={icon} color={text} style={styles.icon} />
+      {!isTextOnly && <Icon name={icon} color={text} style={styles.icon} />}
       <View style={styles.text}>
         <AppText isBold color={text}>
           {title}

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { CARD_SHADOW, RADIUS, SPACING } from "../../constants/theme";
+import { useLayout } from "../../hooks/useLayout";
 import { useTheme } from "../../hooks/useTheme";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
@@ -8,12 +9,13 @@ import { Icon } from "./Icon";
 /** A surface with an optional title row; `accessory` is at the end of that row. */
 export function Card({ title, icon, accessory, style, children }) {
   const { colors } = useTheme();
+  const { isTextOnly } = useLayout();
   return (
     <View style={[styles.card, { backgroundColor: colors.surface }, style]}>
       {title !== undefined && (
         <View style={styles.header}>
           <View style={styles.title}>
-            {icon && <Icon name={icon} color={colors.primary} />}
+            {icon && !isTextOnly && <Icon name={icon} color={colors.primary} />}
             <AppText role="heading" size={icon ? "title" : "body"} isBold style={styles.titleText}>
               {title}
             </AppText>

@@ -87,6 +87,7 @@ const styles = StyleSheet.create({
   option: { flex: 1, gap: SPACING.xs },
   box: {
     minHeight: 56,
+    flexGrow: 1,
     justifyContent: "center",
     borderWidth: 1,
     borderRadius: RADIUS.control,

@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 
-import { TOUCH_TARGET_SIZE } from "../../constants/theme";
+import { SPACING, TOUCH_TARGET_SIZE } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
 import { AppText } from "./AppText";
 import { Touchable } from "./Touchable";
@@ -17,5 +17,10 @@ export function LinkButton({ label, style, ...touchableProps }) {
 }
 
 const styles = StyleSheet.create({
-  link: { minWidth: TOUCH_TARGET_SIZE, justifyContent: "center", flexShrink: 1 },
+  link: {
+    minWidth: TOUCH_TARGET_SIZE,
+    justifyContent: "center",
+    flexShrink: 1,
+    paddingVertical: SPACING.md,
+  },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "../../constants/theme";
+import { useLayout } from "../../hooks/useLayout";
 import { useTheme } from "../../hooks/useTheme";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
@@ -10,9 +11,12 @@ import { Touchable } from "./Touchable";
 /** A row of a ListCard. With `onPress` it is a button that ends in a chevron. */
 export function ListRow({ icon, title, subtitle, accessory, isDestructive, onPress }) {
   const { colors } = useTheme();
+  const { isTextOnly } = useLayout();
   const content = (
     <>
-      {icon && <IconCircle name={icon} toneName={isDestructive ? "danger" : "info"} />}
+      {icon && !isTextOnly && (
+        <IconCircle name={icon} toneName={isDestructive ? "danger" : "info"} />
+      )}
       <View style={styles.text}>
         <AppText isBold color={isDestructive ? colors.error : colors.text}>
           {title}

@@ -9,7 +9,7 @@ export function PairRow({ start, end, startFlex = 1 }) {
   return (
     <View style={[styles.pair, !isNarrow && styles.row]}>
       <View style={!isNarrow && { flex: startFlex }}>{start}</View>
-      <View style={!isNarrow && styles.endCell}>{end}</View>
+      {(end || !isNarrow) && <View style={!isNarrow && styles.endCell}>{end}</View>}
     </View>
   );
 }

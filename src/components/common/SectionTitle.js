@@ -7,11 +7,11 @@ import { LinkButton } from "./LinkButton";
 /** A heading between cards, with an optional `link` of { label, onPress } at its end. */
 export function SectionTitle({ title, link }) {
   return (
-    <View style={[styles.row, link && styles.rowWithLink]}>
+    <View style={styles.row}>
       <AppText role="heading" size="title" isBold style={styles.title}>
         {title}
       </AppText>
-      {link && <LinkButton {...link} />}
+      {link && <LinkButton {...link} style={styles.link} />}
     </View>
   );
 }
@@ -19,11 +19,13 @@ export function SectionTitle({ title, link }) {
 const styles = StyleSheet.create({
   row: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "space-between",
     gap: SPACING.sm,
   },
-  // The link's touch target extends into the gaps between the cards.
-  rowWithLink: { marginVertical: -SPACING.md },
+
   title: { flexShrink: 1 },
+  // The touch target extends into the gaps between the cards.
+  link: { alignItems: "flex-end", marginVertical: -SPACING.md },
 });

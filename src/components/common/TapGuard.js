@@ -8,7 +8,7 @@ export const TAP_GUARD_MS = 450;
  * Absorbs touches for TAP_GUARD_MS after its screen gains focus, so that the second tap of a
  * double tap cannot reach the control that appears under the finger.
  */
-export function TapGuard({ style = styles.fill, children }) {
+export function TapGuard({ children }) {
   const [isEnabled, setIsEnabled] = useState(false);
 
   useFocusEffect(
@@ -22,7 +22,7 @@ export function TapGuard({ style = styles.fill, children }) {
   );
 
   return (
-    <View collapsable={false} style={[style, !isEnabled && styles.blocked]}>
+    <View collapsable={false} style={[styles.fill, !isEnabled && styles.blocked]}>
       {children}
     </View>
   );

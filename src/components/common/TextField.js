@@ -21,8 +21,8 @@ export function TextField({
 }) {
   const { colors, isRightToLeft } = useTheme();
 
-  // Paper's own input style has a fixed height, which clips large text.
-  const renderInput = ({ style: paperStyle, ...nativeProps }) => (
+  // Paper's own input style has a fixed height, and Paper caps the text scale at 1.5.
+  const renderInput = ({ style: paperStyle, maxFontSizeMultiplier, ...nativeProps }) => (
     <View style={styles.row}>
       {startAccessory}
       <InputComponent

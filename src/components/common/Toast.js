@@ -25,6 +25,7 @@ function ToastMessage({ message }) {
         visible
         duration={BASE_DURATION_MS + message.length * DURATION_PER_CHARACTER_MS}
         onDismiss={hideToast}
+        testID="toast"
         pointerEvents="none"
         accessibilityLiveRegion="none"
         wrapperStyle={[styles.wrapper, { bottom: keyboardHeight + BOTTOM_OFFSET }]}

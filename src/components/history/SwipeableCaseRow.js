@@ -1,4 +1,4 @@
-import { memo, useState } from "react";
+import { memo, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import ReanimatedSwipeable from "react-native-gesture-handler/ReanimatedSwipeable";
@@ -7,23 +7,27 @@ import { CARD_SHADOW, RADIUS, SINGLE_LINE_MAX_FONT_SCALE } from "../../constants
 import { useTheme } from "../../hooks/useTheme";
 import { AppText } from "../common/AppText";
 import { Icon } from "../common/Icon";
-import { Touchable } from "../common/Touchable";
 import { CaseRow } from "./CaseRow";
 
-function DeleteAction({ onPress }) {
+// Not a button: ReanimatedSwipeable's right container covers its left one and takes the touches.
+function DeleteIndicator() {
   const { t } = useTranslation();
   const { fill, text } = useTheme().tones.destructive;
   return (
-    <Touchable onPress={onPress} style={[styles.action, { backgroundColor: fill }]}>
+    <View aria-hidden style={[styles.indicator, { backgroundColor: fill }]}>
       <Icon name="trash-outline" color={text} />
       <AppText size="small" isBold color={text} maxFontSizeMultiplier={SINGLE_LINE_MAX_FONT_SCALE}>
         {t("common.delete")}
       </AppText>
-    </Touchable>
+    </View>
   );
 }
 
-/** A swipe towards the start reveals Delete; screen readers get it as a custom action. */
+function renderIndicator() {
+  return <DeleteIndicator />;
+}
+
+/** A swipe towards the start calls `onDelete`; screen readers get it as a custom action. */
 export const SwipeableCaseRow = memo(function SwipeableCaseRow({
   item,
   isSelected,
@@ -32,41 +36,33 @@ export const SwipeableCaseRow = memo(function SwipeableCaseRow({
 }) {
   const { t } = useTranslation();
   const { isRightToLeft } = useTheme();
-  const [isRevealed, setIsRevealed] = useState(false);
-
-  // The placeholder has the width of the button, which exists only once a swipe has begun.
-  const renderAction = (progress, translation, swipeable) =>
-    isRevealed ? (
-      <DeleteAction
-        onPress={() => {
-          swipeable.close();
-          onDelete(item);
-        }}
-      />
-    ) : (
-      <View style={styles.action} />
-    );
+  const swipeableRef = useRef(null);
   // ReanimatedSwipeable names the physical sides.
-  const actionProps = isRightToLeft
-    ? { renderLeftActions: renderAction }
-    : { renderRightActions: renderAction };
+  const sideProps = isRightToLeft
+    ? { renderLeftActions: renderIndicator }
+    : { renderRightActions: renderIndicator };
+
+  const requestDelete = () => {
+    swipeableRef.current?.close();
+    onDelete(item);
+  };
 
   return (
     <ReanimatedSwipeable
-      {...actionProps}
+      {...sideProps}
+      ref={swipeableRef}
       testID="case-swipeable"
       overshootLeft={false}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => setIsRevealed(true)}
-      onSwipeableClose={() => setIsRevealed(false)}
+      onSwipeableWillOpen={requestDelete}
       containerStyle={styles.container}
     >
       <CaseRow
         item={item}
         isSelected={isSelected}
-        onPress={() => !isRevealed && onOpen(item.id)}
+        onPress={() => onOpen(item.id)}
         accessibilityActions={[{ name: "delete", label: t("common.delete") }]}
-        onAccessibilityAction={() => onDelete(item)}
+        onAccessibilityAction={requestDelete}
       />
     </ReanimatedSwipeable>
   );
@@ -74,5 +70,5 @@ export const SwipeableCaseRow = memo(function SwipeableCaseRow({
 
 const styles = StyleSheet.create({
   container: { borderRadius: RADIUS.card, boxShadow: CARD_SHADOW },
-  action: { width: 88, alignItems: "center", justifyContent: "center" },
+  indicator: { width: 88, alignItems: "center", justifyContent: "center" },
 });

@@ -14,7 +14,7 @@ import { AppText } from "../common/AppText";
 export function ComparisonRow({ label, names, values, isStacked }) {
   const { t } = useTranslation();
   const { tones } = useTheme();
-  const { isNarrow } = useLayout();
+  const { isNarrow, isTextOnly } = useLayout();
   const isDifferent = values[0] !== values[1];
   const isInline = !isStacked && !isNarrow;
   const descriptions = values.map((value, index) =>
@@ -44,13 +44,15 @@ export function ComparisonRow({ label, names, values, isStacked }) {
       >
         {isDifferent ? t("compare.differentLabel", { label }) : label}
       </AppText>
-      <View style={[styles.values, isInline && styles.inlineValues]}>
-        {values.map((value, index) => (
+      <View
+        style={[styles.values, !isTextOnly && styles.valueColumns, isInline && styles.inlineValues]}
+      >
+        {(isTextOnly ? descriptions : values).map((value, index) => (
           <AppText
             key={names[index]}
             size="small"
             isBold={isDifferent && !isStacked}
-            style={styles.cell}
+            style={!isTextOnly && styles.cell}
           >
             {value}
           </AppText>
@@ -63,7 +65,8 @@ export function ComparisonRow({ label, names, values, isStacked }) {
 const styles = StyleSheet.create({
   row: { borderRadius: RADIUS.badge, padding: SPACING.sm },
   inline: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
-  values: { flexDirection: "row", gap: SPACING.sm },
+  values: { gap: SPACING.sm },
+  valueColumns: { flexDirection: "row" },
   inlineValues: { flex: 2 },
   cell: { flex: 1 },
 });

@@ -22,11 +22,16 @@ function formatStepCell(t, record, ruleId) {
     return t("compare.stepNotUsed");
   }
   const { sentences, detail } = formatRuleStep(t, step, record);
-  return (step.level === null ? sentences : [...sentences, detail]).join("\n");
+  return step.level === null ? sentences[0] : `${[...sentences, detail].join(". ")}.`;
 }
 
 function ColumnHeadings({ records, hasLabelColumn }) {
   const { t } = useTranslation();
+
+  // Without columns, each value is preceded by the name of its preset.
+  if (useLayout().isTextOnly) {
+    return null;
+  }
   return (
     <View style={styles.headings}>
       {hasLabelColumn && <View style={styles.heading} />}

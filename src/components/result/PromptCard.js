@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { RADIUS, SPACING } from "../../constants/theme";
+import { useLayout } from "../../hooks/useLayout";
 import { useTheme } from "../../hooks/useTheme";
 import { AppText } from "../common/AppText";
 import { Icon } from "../common/Icon";
@@ -9,6 +10,7 @@ import { LinkButton } from "../common/LinkButton";
 /** `prompts` is a result of formatPrompts, and `link` is an optional { label, onPress }. */
 export function PromptCard({ title, prompts, link }) {
   const { colors, tones } = useTheme();
+  const { isTextOnly } = useLayout();
 
   if (prompts.length === 0) {
     return null;
@@ -17,7 +19,7 @@ export function PromptCard({ title, prompts, link }) {
     <View
       style={[styles.card, { backgroundColor: colors.surface, borderColor: tones.warning.text }]}
     >
-      <Icon name="eye-outline" color={tones.warning.text} style={styles.icon} />
+      {!isTextOnly && <Icon name="eye-outline" color={tones.warning.text} style={styles.icon} />}
       <View style={styles.content}>
         <AppText role="heading" isBold>
           {title}
@@ -43,6 +45,6 @@ const styles = StyleSheet.create({
     padding: SPACING.md,
   },
   icon: { marginTop: SPACING.xxs },
-  content: { flex: 1, gap: SPACING.xxs },
+  content: { flex: 1, gap: SPACING.xs },
   link: { marginTop: -SPACING.sm, marginBottom: -SPACING.md },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "../../constants/theme";
 import { getRulePath } from "../../engine/rulePath";
+import { useLayout } from "../../hooks/useLayout";
 import { useOpenRule } from "../../hooks/useOpenRule";
 import { useTheme } from "../../hooks/useTheme";
 import { formatRuleStep } from "../../i18n/evaluationText";
@@ -15,6 +16,7 @@ import { Touchable } from "../common/Touchable";
 function RuleStep({ step, record, isLast }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { isTextOnly } = useLayout();
   const openRule = useOpenRule();
   const { sentences, detail } = formatRuleStep(t, step, record);
   const isMatched = step.level !== null;
@@ -41,7 +43,11 @@ function RuleStep({ step, record, isLast }) {
           </AppText>
         )}
       </View>
-      <View>{isMatched && <LevelBadge level={step.level} />}</View>
+      {isMatched && !isTextOnly && (
+        <View>
+          <LevelBadge level={step.level} />
+        </View>
+      )}
     </Touchable>
   );
 }

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { ACUITY_APPEARANCES } from "../../constants/acuityAppearances";
-import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from "../../constants/theme";
+import { RADIUS, SPACING, TEXT_SIZES, TOUCH_TARGET_SIZE } from "../../constants/theme";
 import { LEVELS } from "../../engine/caseFields";
 import { compareAcuity } from "../../engine/override";
 import { useLayout } from "../../hooks/useLayout";
@@ -10,7 +10,6 @@ import { useTheme } from "../../hooks/useTheme";
 import { formatList } from "../../i18n/caseText";
 import { formatReviewFilter } from "../../i18n/reviewText";
 import { AppText } from "../common/AppText";
-import { Card } from "../common/Card";
 import { LevelBadge } from "../common/LevelBadge";
 import { Touchable } from "../common/Touchable";
 
@@ -61,55 +60,69 @@ function MatrixRow({ suggestedLevel, counts, onOpen }) {
   );
 }
 
-export function AgreementMatrix({ countsByLevel, onOpen }) {
+function RowAxisLabel() {
   const { t } = useTranslation();
+  const { isRightToLeft } = useTheme();
   const { fontScale } = useLayout();
-  const minWidth = (LEVELS.length + 1) * (TOUCH_TARGET_SIZE * Math.max(fontScale, 1) + SPACING.xxs);
+  const rotation = { transform: [{ rotate: isRightToLeft ? "90deg" : "-90deg" }] };
 
   return (
-    <Card icon="grid-outline" title={t("review.matrix.title")}>
-      <ScrollView horizontal contentContainerStyle={styles.scrollContent}>
-        <View style={[styles.matrix, { width: minWidth }]}>
-          <View aria-hidden style={styles.row}>
-            <View style={styles.corner} />
-            <AppText size="caption" isSecondary isCentered style={styles.axisLabel}>
-              {t("level.finalLevel")}
-            </AppText>
-          </View>
-          <View aria-hidden style={styles.row}>
-            <View style={styles.corner} />
-            {LEVELS.map((level) => (
-              <View key={level} style={styles.cell}>
-                <LevelBadge level={level} />
-              </View>
-            ))}
-            <AppText size="caption" isSecondary style={styles.rowAxisLabel}>
-              {t("level.suggested")}
-            </AppText>
-          </View>
+    <View
+      aria-hidden
+      style={[styles.rowAxis, { width: TEXT_SIZES.caption.lineHeight * fontScale }]}
+    >
+      <View style={[styles.rowAxisLabel, rotation]}>
+        <AppText size="caption" isSecondary isCentered>
+          {t("level.suggestedLevel")}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+export function AgreementMatrix({ countsByLevel, onOpen }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.frame}>
+      <RowAxisLabel />
+      <View style={styles.matrix}>
+        <View aria-hidden style={styles.row}>
+          <View style={styles.corner} />
+          <AppText size="caption" isSecondary isCentered style={styles.columnAxisLabel}>
+            {t("level.finalLevel")}
+          </AppText>
+        </View>
+        <View aria-hidden style={[styles.row, styles.headerRow]}>
+          <View style={styles.corner} />
           {LEVELS.map((level) => (
-            <MatrixRow
-              key={level}
-              suggestedLevel={level}
-              counts={countsByLevel[level - 1]}
-              onOpen={onOpen}
-            />
+            <View key={level} style={styles.cell}>
+              <LevelBadge level={level} />
+            </View>
           ))}
         </View>
-      </ScrollView>
-      <AppText size="caption" isSecondary>
-        {t("review.matrix.hint")}
-      </AppText>
-    </Card>
+        {LEVELS.map((level) => (
+          <MatrixRow
+            key={level}
+            suggestedLevel={level}
+            counts={countsByLevel[level - 1]}
+            onOpen={onOpen}
+          />
+        ))}
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scrollContent: { flexGrow: 1 },
-  matrix: { flexGrow: 1, gap: SPACING.xxs },
+  // Extends into the card's padding, so that six 48-point columns fit a 360-point screen.
+  frame: { flexDirection: "row", marginStart: -SPACING.md, marginEnd: -SPACING.sm },
+  matrix: { flex: 1, gap: SPACING.xxs },
   row: { flexDirection: "row", gap: SPACING.xxs },
   cell: { flex: 1, alignItems: "center", justifyContent: "center", borderRadius: RADIUS.control },
+  headerRow: { paddingVertical: SPACING.xs },
   corner: { flex: 1 },
-  axisLabel: { flex: LEVELS.length },
-  rowAxisLabel: { position: "absolute", start: 0, bottom: 0 },
+  columnAxisLabel: { flex: LEVELS.length },
+  rowAxis: { alignItems: "center", justifyContent: "center", paddingTop: TOUCH_TARGET_SIZE },
+  // Before rotation, the label is as wide as the rows are high.
+  rowAxisLabel: { width: LEVELS.length * TOUCH_TARGET_SIZE },
 });

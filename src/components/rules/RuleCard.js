@@ -4,6 +4,7 @@ import { Divider } from "react-native-paper";
 
 import { BANNER_APPEARANCES } from "../../constants/bannerAppearances";
 import { SPACING } from "../../constants/theme";
+import { useLayout } from "../../hooks/useLayout";
 import { formatRuleOutcomes, RULE_VALUES } from "../../i18n/ruleText";
 import { AppText } from "../common/AppText";
 import { AssessmentExamples } from "../common/AssessmentExamples";
@@ -22,17 +23,18 @@ const RULE_IDS_WITH_EXAMPLES = ["lifesaving", "highRisk", "resources"];
 
 export function RuleCard({ ruleId }) {
   const { t } = useTranslation();
+  const { isTextOnly } = useLayout();
   const appearance = RULE_ICONS[ruleId];
 
   return (
     <Card>
-      <View style={styles.header}>
+      <View style={!isTextOnly && styles.header}>
         {appearance ? (
           <IconCircle name={appearance.icon} toneName={appearance.toneName} diameter={32} />
         ) : (
           <StepMarker ruleId={ruleId} isActive />
         )}
-        <AppText role="heading" size="title" isBold style={styles.title}>
+        <AppText role="heading" size="title" isBold style={!isTextOnly && styles.title}>
           {t(`rule.${ruleId}.title`)}
         </AppText>
       </View>

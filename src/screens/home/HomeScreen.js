@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 
-import { Columns } from "../../components/common/Columns";
 import { PairRow } from "../../components/common/PairRow";
 import { ScreenFrame } from "../../components/common/ScreenFrame";
 import { ScreenScroll } from "../../components/common/ScreenScroll";
@@ -42,21 +41,11 @@ export function HomeScreen({ navigation }) {
 
   return (
     <ScreenFrame header={<HomeHeader />} hasDemoStrip>
-      <ScreenScroll hasColumns hasBottomInset={hasRail}>
-        <Columns
-          start={
-            <>
-              <NewCaseCard onPress={() => navigation.navigate("CaseEntry")} />
-              <PairRow start={recentTile} end={practiceTile} />
-            </>
-          }
-          end={
-            <>
-              <SectionTitle title={t("home.presets")} link={compareLink} />
-              <PresetList onSelect={(presetId) => navigation.navigate("CaseEntry", { presetId })} />
-            </>
-          }
-        />
+      <ScreenScroll hasBottomInset={hasRail}>
+        <NewCaseCard onPress={() => navigation.navigate("CaseEntry")} />
+        <PairRow start={recentTile} end={practiceTile} />
+        <SectionTitle title={t("home.presets")} link={compareLink} />
+        <PresetList onSelect={(presetId) => navigation.navigate("CaseEntry", { presetId })} />
       </ScreenScroll>
     </ScreenFrame>
   );
