@@ -22,6 +22,7 @@ module.exports = defineConfig({
   projects: [
     { name: "e2e", testDir: "test/e2e" },
     { name: "screenshots", testDir: "dev/screenshots" },
+    { name: "bench", testDir: "dev/bench", timeout: 1_800_000, workers: 1 },
   ],
   webServer: {
     command: "npm run dev",

@@ -12,7 +12,13 @@ export const browserFileSharing = {
       },
       share: async ({ mimeType }) => {
         exportUrl = URL.createObjectURL(new Blob(parts, { type: mimeType }));
-        Object.assign(document.createElement("a"), { href: exportUrl, download: fileName }).click();
+        const link = Object.assign(document.createElement("a"), {
+          href: exportUrl,
+          download: fileName,
+        });
+        document.body.append(link);
+        link.click();
+        link.remove();
       },
     };
   },

@@ -9,6 +9,7 @@ import App from "../App";
 import appConfig from "../app.json";
 import { getDeviceLanguage } from "../src/services/platform/getDeviceLanguage";
 import { createStorage } from "../src/services/storage/createStorage";
+import { BareInput } from "./BareInput";
 import { browserFileSharing } from "./browserFileSharing";
 import { browserLayoutDirection } from "./browserLayoutDirection";
 
@@ -44,4 +45,4 @@ const styles = StyleSheet.create({
   root: { flex: 1 },
 });
 
-registerRootComponent(Preview);
+registerRootComponent(new URLSearchParams(location.search).has("bareInput") ? BareInput : Preview);

@@ -1,14 +1,13 @@
 import { useRef, useState } from "react";
 
-import { CaseDecidedError, CaseNotFoundError } from "../services/storage/errors";
 import { showToast } from "../stores/toastStore";
 
-function getErrorKey(error, defaultKey) {
-  if (error instanceof CaseNotFoundError) {
-    return "toast.caseNotFound";
-  }
-  return error instanceof CaseDecidedError ? "toast.caseDecided" : defaultKey;
-}
+// Keyed by the name of a storage error.
+const ERROR_KEYS = {
+  CaseNotFoundError: "toast.caseNotFound",
+  CaseDecidedError: "toast.caseDecided",
+  VacuumError: "toast.vacuumFailed",
+};
 
 /** Returns [runAction, isRunning]. Calls during a run are ignored, and a rejection shows a toast. */
 export function useAsyncAction(action, errorKey = "toast.saveFailed") {
@@ -26,7 +25,7 @@ export function useAsyncAction(action, errorKey = "toast.saveFailed") {
       await action(...args);
     } catch (error) {
       console.warn(`Action failed (${errorKey})`, error);
-      showToast(getErrorKey(error, errorKey));
+      showToast(ERROR_KEYS[error.name] ?? errorKey);
     } finally {
       isRunningRef.current = false;
       setIsRunning(false);

@@ -20,7 +20,7 @@ export function useDecision(caseId) {
 
     const [tabsRoute] = navigation.getState().routes;
     if (overrideReason === null) {
-      const homeRoute = { ...tabsRoute, params: { ...tabsRoute.params, screen: "Home" } };
+      const homeRoute = { ...tabsRoute, params: { screen: "Home" } };
       navigation.reset({ index: 0, routes: [homeRoute] });
       showToast("toast.confirmed");
     } else {

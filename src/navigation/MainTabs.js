@@ -12,7 +12,7 @@ import { TabBar } from "./TabBar";
 
 const Tabs = createBottomTabNavigator();
 
-export function MainTabs({ route }) {
+export function MainTabs({ initialTabName }) {
   const { width, hasRail } = useLayout();
 
   const renderScreenLayout = ({ children }) => (
@@ -27,7 +27,7 @@ export function MainTabs({ route }) {
 
   return (
     <Tabs.Navigator
-      initialRouteName={route.params.initialTabName}
+      initialRouteName={initialTabName}
       tabBar={(props) => <TabBar {...props} isRail={hasRail} />}
       screenLayout={renderScreenLayout}
       screenOptions={{ headerShown: false, tabBarPosition: hasRail ? "left" : "bottom" }}

@@ -44,7 +44,9 @@ export function RootStack({ initialTabName }) {
       >
         {isDisclaimerAccepted ? (
           <>
-            <Stack.Screen name="MainTabs" component={MainTabs} initialParams={{ initialTabName }} />
+            <Stack.Screen name="MainTabs">
+              {() => <MainTabs initialTabName={initialTabName} />}
+            </Stack.Screen>
             <Stack.Screen name="CaseEntry" component={CaseEntryScreen} />
             <Stack.Screen name="Result" component={ResultScreen} />
             <Stack.Screen name="CaseDetail" component={CaseDetailScreen} />

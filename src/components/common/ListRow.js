@@ -9,7 +9,7 @@ import { IconCircle } from "./IconCircle";
 import { Touchable } from "./Touchable";
 
 /** A row of a ListCard. With `onPress` it is a button that ends in a chevron. */
-export function ListRow({ icon, title, subtitle, accessory, isDestructive, onPress }) {
+export function ListRow({ icon, title, subtitle, accessory, isDestructive, onPress, testID }) {
   const { colors } = useTheme();
   const { isTextOnly } = useLayout();
   const content = (
@@ -32,7 +32,7 @@ export function ListRow({ icon, title, subtitle, accessory, isDestructive, onPre
   );
 
   return onPress ? (
-    <Touchable onPress={() => onPress()} style={styles.row}>
+    <Touchable testID={testID} onPress={() => onPress()} style={styles.row}>
       {content}
       <Icon name="chevron-forward" />
     </Touchable>

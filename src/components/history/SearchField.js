@@ -3,11 +3,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { SPACING } from "../../constants/theme";
+import { SEARCH_DEBOUNCE_MS } from "../../constants/timing";
 import { Icon } from "../common/Icon";
 import { IconButton } from "../common/IconButton";
 import { TextField } from "../common/TextField";
-
-const DEBOUNCE_MS = 150;
 
 /** Holds its own text, so that typing does not re-render the list. `onSearch` must be stable. */
 export function SearchField({ initialText, onSearch }) {
@@ -15,7 +14,7 @@ export function SearchField({ initialText, onSearch }) {
   const [text, setText] = useState(initialText);
 
   useEffect(() => {
-    const timeoutId = setTimeout(() => onSearch(text), DEBOUNCE_MS);
+    const timeoutId = setTimeout(() => onSearch(text), SEARCH_DEBOUNCE_MS);
     return () => clearTimeout(timeoutId);
   }, [text, onSearch]);
 

@@ -6,10 +6,14 @@ import { AppText } from "../common/AppText";
 import { IconCircle } from "../common/IconCircle";
 import { Touchable } from "../common/Touchable";
 
-export function HomeTile({ icon, title, subtitle, onPress }) {
+export function HomeTile({ icon, title, subtitle, onPress, testID }) {
   const { colors } = useTheme();
   return (
-    <Touchable onPress={onPress} style={[styles.tile, { backgroundColor: colors.surface }]}>
+    <Touchable
+      testID={testID}
+      onPress={onPress}
+      style={[styles.tile, { backgroundColor: colors.surface }]}
+    >
       <IconCircle name={icon} />
       <View style={styles.text}>
         <AppText isBold>{title}</AppText>

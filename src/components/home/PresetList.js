@@ -20,6 +20,7 @@ export function PresetList({ onSelect }) {
       {presets.map(({ id, nameKey, values }) => (
         <ListRow
           key={id}
+          testID={`preset-${id}`}
           icon={PRESET_ICONS[id]}
           title={t(nameKey)}
           subtitle={t(`presetSummary.${id}`, {

@@ -18,6 +18,7 @@ export function HomeScreen({ navigation }) {
 
   const recentTile = (
     <HomeTile
+      testID="recent-cases"
       icon="time-outline"
       title={
         recentCount === undefined ? t("tab.History") : t("common.caseCount", { count: recentCount })

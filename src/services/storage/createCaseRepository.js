@@ -1,5 +1,6 @@
 import * as queries from "./caseQueries";
 import * as writes from "./caseWrites";
+import { VacuumError } from "./errors";
 
 export function createCaseRepository({ withConnection, withTransaction }) {
   const listeners = new Set();
@@ -12,14 +13,18 @@ export function createCaseRepository({ withConnection, withTransaction }) {
     return withTransaction((connection) => write(connection, ...args));
   }
 
-  function notifyListeners(change) {
-    [...listeners].forEach((listener) => listener(change));
+  function notifyListeners() {
+    [...listeners].forEach((listener) => listener());
   }
 
   // secure_delete overwrites a deleted row, but not the stale copies left by page rebalancing.
   // VACUUM cannot run in a transaction: if it fails, the deletion stays committed.
-  function vacuumDatabase() {
-    return withConnection((connection) => connection.execAsync("VACUUM"));
+  async function vacuumDatabase() {
+    try {
+      await withConnection((connection) => connection.execAsync("VACUUM"));
+    } catch (error) {
+      throw new VacuumError(error);
+    }
   }
 
   return {
@@ -32,23 +37,23 @@ export function createCaseRepository({ withConnection, withTransaction }) {
 
     async saveDraft(triageCase, evaluation) {
       await runWrite(writes.saveDraft, triageCase, evaluation);
-      notifyListeners({});
+      notifyListeners();
     },
 
     async saveDecision(decision) {
       await runWrite(writes.saveDecision, decision);
-      notifyListeners({});
+      notifyListeners();
     },
 
     async deleteCase(caseId) {
       await runWrite(writes.deleteCase, caseId);
-      notifyListeners({ deletedCaseId: caseId });
+      notifyListeners();
       await vacuumDatabase();
     },
 
     async deleteAllCases() {
       await runWrite(writes.deleteAllCases);
-      notifyListeners({});
+      notifyListeners();
       await vacuumDatabase();
     },
 

@@ -18,3 +18,10 @@ export class CaseDecidedError extends Error {
     this.name = "CaseDecidedError";
   }
 }
+
+export class VacuumError extends Error {
+  constructor(cause) {
+    super(`The deletion is committed, but VACUUM failed: ${cause.message}`, { cause });
+    this.name = "VacuumError";
+  }
+}
