@@ -13,6 +13,7 @@ import { BareInput } from "./BareInput";
 import { browserFileSharing } from "./browserFileSharing";
 import { browserLayoutDirection } from "./browserLayoutDirection";
 
+import { bulkInsertSampleCases } from "./bulkInsertSampleCases";
 import { insertSampleCases } from "./sampleCases";
 
 const services = {
@@ -29,6 +30,7 @@ const services = {
 // For the browser console and the browser tests.
 window.farz = {
   services,
+  bulkInsertSampleCases,
   insertSampleCases: (caseCount) =>
     insertSampleCases(services.caseRepository, caseCount, new Date()),
 };
