@@ -1,6 +1,7 @@
 import { ErrorBoundary } from "react-error-boundary";
 
 import { AppProviders } from "./src/components/common/AppProviders";
+import { DialogBackground } from "./src/components/common/DialogBackground";
 import { Toast } from "./src/components/common/Toast";
 import { useAppFonts } from "./src/hooks/useAppFonts";
 import { StartupGate } from "./src/navigation/StartupGate";
@@ -11,9 +12,11 @@ export default function App({ services }) {
 
   return (
     <AppProviders services={services}>
-      <ErrorBoundary FallbackComponent={RenderErrorScreen}>
-        <StartupGate areFontsReady={areFontsReady} />
-      </ErrorBoundary>
+      <DialogBackground>
+        <ErrorBoundary FallbackComponent={RenderErrorScreen}>
+          <StartupGate areFontsReady={areFontsReady} />
+        </ErrorBoundary>
+      </DialogBackground>
       <Toast />
     </AppProviders>
   );

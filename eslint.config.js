@@ -38,6 +38,8 @@ const MISSING_IN_HERMES = [
   ].map((property) => ({ object: "Intl", property })),
 ].map((restriction) => ({ ...restriction, message: "Hermes does not implement it." }));
 
+const NETWORK_GLOBALS = ["fetch", "XMLHttpRequest", "WebSocket"];
+
 const RESTRICTED_SYNTAX = [
   {
     selector:
@@ -48,6 +50,10 @@ const RESTRICTED_SYNTAX = [
   {
     selector: "Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]",
     message: "Declare colours in src/constants/theme.js.",
+  },
+  {
+    selector: "JSXElement > JSXExpressionContainer > Literal, JSXText[value=/\\S|^ +$/]",
+    message: "Take text from the translations. Outside AppText, even a space is an error.",
   },
 ];
 
@@ -79,7 +85,7 @@ module.exports = defineConfig([
         "error",
         { zones: [...layerZones, { target: ["./src", "./*.js"], from: ["./dev", "./test"] }] },
       ],
-      "no-restricted-globals": ["error", "fetch", "XMLHttpRequest", "WebSocket"],
+      "no-restricted-globals": ["error", ...NETWORK_GLOBALS],
       "no-restricted-imports": ["error", { paths: RESTRICTED_IMPORTS }],
       "no-restricted-properties": ["error", ...MISSING_IN_HERMES],
       "no-restricted-syntax": ["error", ...RESTRICTED_SYNTAX],
@@ -88,7 +94,7 @@ module.exports = defineConfig([
   {
     files: ["src/engine/**"],
     rules: {
-      "no-restricted-globals": ["error", "Date"],
+      "no-restricted-globals": ["error", "Date", ...NETWORK_GLOBALS],
       "no-restricted-imports": [
         "error",
         { patterns: [{ regex: "^[^.]", message: "The engine imports no library." }] },

@@ -1,6 +1,6 @@
 import { DEVICES } from "../browser/devices";
 import { test } from "../browser/previewTest";
-import { TOURS } from "../browser/tours";
+import { SCREEN_FLOWS } from "../browser/screenFlows";
 
 function measureHiddenHeight() {
   if (document.querySelector('[role="dialog"]')) {
@@ -31,9 +31,9 @@ for (const deviceName of Object.keys(DEVICES)) {
     test.describe(`${deviceName}-${language}`, () => {
       test.use({ deviceName, language });
 
-      for (const [tourName, runTour] of Object.entries(TOURS)) {
-        test(tourName, ({ driver }) =>
-          runTour(driver, (name, options) =>
+      for (const [flowName, runFlow] of Object.entries(SCREEN_FLOWS)) {
+        test(flowName, ({ driver }) =>
+          runFlow(driver, (name, options) =>
             captureScreen(driver, `screenshots/${deviceName}-${language}/${name}.png`, options),
           ),
         );

@@ -3,9 +3,11 @@ const BRAND_BLUE = "#0071ce";
 const LEVEL_DARK_TEXT = "#1f1300";
 const POINTS_TEXT = "#1f2937";
 
-export const SPACING = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
+export const SPACING = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const RADIUS = { badge: 6, control: 8, card: 12, sheet: 20, round: 999 };
-export const ICON_SIZES = { sm: 16, md: 20, lg: 24, xl: 40 };
+export const ICON_SIZES = { sm: 16, md: 20, lg: 24 };
+// Sides of badges, icon circles and the app mark.
+export const SYMBOL_SIZES = { sm: 28, md: 40, lg: 80 };
 export const TOUCH_TARGET_SIZE = 48;
 // A touch target inside a 1-point border.
 export const CONTROL_HEIGHT = TOUCH_TARGET_SIZE + 2;
@@ -21,6 +23,7 @@ export const LAYOUT = {
   railMinWidth: 600,
   railWidth: 88,
   listPaneWidth: 380,
+  dialogMaxWidth: 440,
   columnMaxWidth: 640,
   contentMaxWidth: 1080,
 };

@@ -1,4 +1,4 @@
-import { compareAcuity } from "./override";
+import { compareAcuity } from "./compareAcuity";
 
 export const MIN_KAPPA_DECISIONS = 10;
 
@@ -6,7 +6,8 @@ function sumBy(items, getValue) {
   return items.reduce((sum, item) => sum + getValue(item), 0);
 }
 
-function listCells(countsByLevel) {
+/** Returns { suggestedLevel, finalLevel, count } for each cell, row by row. */
+export function listCells(countsByLevel) {
   return countsByLevel.flatMap((row, rowIndex) =>
     row.map((count, columnIndex) => ({
       suggestedLevel: rowIndex + 1,

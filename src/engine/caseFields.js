@@ -41,4 +41,5 @@ export const ASSESSMENT_FIELD_NAMES = [
   "resources",
 ];
 
-export const FORM_FIELD_NAMES = ["complaint", "label", "ageYears", ...ASSESSMENT_FIELD_NAMES];
+export const CLINICAL_FIELD_NAMES = ["ageYears", ...ASSESSMENT_FIELD_NAMES];
+export const FORM_FIELD_NAMES = ["complaint", "label", ...CLINICAL_FIELD_NAMES];

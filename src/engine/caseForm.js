@@ -64,3 +64,8 @@ export function parseFormInputs(inputs) {
   }
   return { values, errors };
 }
+
+/** An error shows at once if `isImmediate`, and otherwise when the user has finished the input. */
+export function isErrorVisible(error, isInputFinished) {
+  return isRecorded(error) && (error.isImmediate || isInputFinished);
+}

@@ -1,12 +1,5 @@
+import { compareAcuity } from "./compareAcuity";
 import { parseTextInput } from "./parseTextInput";
-
-/** Returns "same", "higher" or "lower": the acuity of `level` relative to `referenceLevel`. */
-export function compareAcuity(level, referenceLevel) {
-  if (level === referenceLevel) {
-    return "same";
-  }
-  return level < referenceLevel ? "higher" : "lower";
-}
 
 function findLevelError(finalLevel, suggestedLevel) {
   if (finalLevel === null) {

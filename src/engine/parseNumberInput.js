@@ -1,11 +1,8 @@
 import { NUMBER_FIELDS } from "./caseFields";
+import { normalizeCharacters } from "./normalizeCharacters";
 
-// Arabic-Indic, Persian and full-width digits. Each block's zero is at a multiple of 16.
-const OTHER_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\uff10-\uff19]/g;
 // Comma, Arabic decimal separator, Arabic comma and full-width full stop.
 const OTHER_SEPARATORS = /[,\u066b\u060c\uff0e]/g;
-// Zero-width and bidirectional control characters, which pasted text can contain.
-const INVISIBLE_CHARACTERS = /[\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
 
 // The first pattern that matches names the cause.
 const SYNTAX_ERRORS = [
@@ -17,10 +14,7 @@ const SYNTAX_ERRORS = [
 
 /** Converts digits to Western digits and decimal separators to a full stop. */
 export function normalizeNumberText(text) {
-  return text
-    .replace(INVISIBLE_CHARACTERS, "")
-    .replace(OTHER_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
-    .replace(OTHER_SEPARATORS, ".");
+  return normalizeCharacters(text).replace(OTHER_SEPARATORS, ".");
 }
 
 function findSyntaxErrorCode(text, decimals) {

@@ -1,4 +1,4 @@
-// Every clinical threshold, declared once. Increment ENGINE_VERSION when a value changes.
+// The thresholds of the level and the banners. Increment ENGINE_VERSION when a value changes.
 export const ENGINE_VERSION = "1.0.0";
 
 export const ADULT_MIN_AGE = 16;

@@ -6,7 +6,6 @@ import { showToast } from "../stores/toastStore";
 const ERROR_KEYS = {
   CaseNotFoundError: "toast.caseNotFound",
   CaseDecidedError: "toast.caseDecided",
-  VacuumError: "toast.vacuumFailed",
 };
 
 /** Returns [runAction, isRunning]. Calls during a run are ignored, and a rejection shows a toast. */

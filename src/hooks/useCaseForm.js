@@ -1,4 +1,4 @@
-import { createContext, useContext } from "react";
+import { createContext, useContext, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
@@ -12,6 +12,11 @@ export const CaseFormContext = createContext(null);
 /** Re-renders the caller only when the result of `selector` changes. */
 export function useCaseForm(selector) {
   return useStore(useContext(CaseFormContext).store, useShallow(selector));
+}
+
+/** Like useCaseForm, but the keystroke is painted first. Pass the result to a memoized child. */
+export function useDeferredCaseForm(selector) {
+  return useDeferredValue(useCaseForm(selector));
 }
 
 /** Returns the input, the visible error message and the handlers of one field. */

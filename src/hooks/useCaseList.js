@@ -21,8 +21,8 @@ export function useCaseList(filter) {
   // A reload reads as many rows as are loaded, which keeps the scroll position.
   const loadedRef = useRef({ filter, rowCount: 0 });
   const isLoadingRef = useRef(false);
-  // The result of loadMore, valid while `firstPage` is the current query result.
-  const [extension, setExtension] = useState(null);
+  // The result of loadNextPage, valid while `firstPage` is the current query result.
+  const [appendedPages, setAppendedPages] = useState(null);
 
   const query = useCaseQuery(
     useCallback(async () => {
@@ -35,9 +35,10 @@ export function useCaseList(filter) {
       return { ...page, filter, hasCases };
     }, [caseRepository, filter]),
   );
-  const data = extension && extension.firstPage === query.data ? extension.data : query.data;
+  const data =
+    appendedPages && appendedPages.firstPage === query.data ? appendedPages.data : query.data;
 
-  async function loadMore() {
+  async function loadNextPage() {
     if (isLoadingRef.current || !data?.nextCursor || data.filter !== filter) {
       return;
     }
@@ -50,7 +51,7 @@ export function useCaseList(filter) {
       });
       const items = [...data.items, ...page.items];
       loadedRef.current = { filter, rowCount: items.length };
-      setExtension({
+      setAppendedPages({
         firstPage: query.data,
         data: { ...data, items, nextCursor: page.nextCursor },
       });
@@ -62,5 +63,5 @@ export function useCaseList(filter) {
     }
   }
 
-  return { ...query, data, loadMore };
+  return { ...query, data, loadNextPage };
 }

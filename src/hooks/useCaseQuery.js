@@ -4,16 +4,18 @@ import { AppState } from "react-native";
 
 import { useServices } from "./useServices";
 
+const LOADING_RESULT = { data: undefined, hasError: false };
+
 /**
  * Runs `query(services)` when the screen gains focus, when the app returns to the foreground and
  * after each write. `query` must be memoized. `data` is undefined until the first result.
  */
 export function useCaseQuery(query) {
   const services = useServices();
-  const [result, setResult] = useState({ data: undefined, hasError: false });
+  const [result, setResult] = useState(LOADING_RESULT);
   const latestRequestId = useRef(0);
 
-  const reload = useCallback(async () => {
+  const runQuery = useCallback(async () => {
     latestRequestId.current += 1;
     const requestId = latestRequestId.current;
     let nextResult;
@@ -30,11 +32,11 @@ export function useCaseQuery(query) {
 
   useFocusEffect(
     useCallback(() => {
-      reload();
-      const unsubscribe = services.caseRepository.subscribe(reload);
+      runQuery();
+      const unsubscribe = services.caseRepository.subscribe(runQuery);
       const appStateSubscription = AppState.addEventListener("change", (state) => {
         if (state === "active") {
-          reload();
+          runQuery();
         }
       });
       return () => {
@@ -43,8 +45,14 @@ export function useCaseQuery(query) {
         unsubscribe();
         appStateSubscription.remove();
       };
-    }, [reload, services]),
+    }, [runQuery, services]),
   );
 
-  return { ...result, reload };
+  // Returns to the loading state, so that a second failure is visible as one.
+  const retryQuery = () => {
+    setResult(LOADING_RESULT);
+    runQuery();
+  };
+
+  return { ...result, retryQuery };
 }

@@ -7,7 +7,7 @@ import { useAsyncAction } from "./useAsyncAction";
 import { useServices } from "./useServices";
 
 /**
- * Returns [decide, isSaving]. `decide(finalLevel, overrideReason)` stores the decision and resets
+ * Returns [saveDecision, isSaving]. `saveDecision(finalLevel, overrideReason)` stores the decision and resets
  * the stack, so that Back cannot reach the form or the Result of a decided case.
  */
 export function useDecision(caseId) {

@@ -31,9 +31,9 @@ export function useHistory() {
   const list = useCaseList(filter);
   const counts = useCaseCounts(search);
 
-  const reload = () => {
-    list.reload();
-    counts.reload();
+  const retryQuery = () => {
+    list.retryQuery();
+    counts.retryQuery();
   };
 
   return {
@@ -41,7 +41,7 @@ export function useHistory() {
     setStateFilter,
     searchText,
     setSearchText,
-    list: { ...list, reload },
+    list: { ...list, retryQuery },
     counts: counts.data,
   };
 }

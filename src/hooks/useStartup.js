@@ -8,7 +8,7 @@ export function useStartup() {
   const services = useServices();
   const [result, setResult] = useState({ initialTabName: null, error: null });
 
-  const start = useCallback(
+  const runStartup = useCallback(
     () =>
       startApp(services).then(
         (initialTabName) => {
@@ -25,8 +25,8 @@ export function useStartup() {
   );
 
   useEffect(() => {
-    start();
-  }, [start]);
+    runStartup();
+  }, [runStartup]);
 
-  return { ...result, start };
+  return { ...result, runStartup };
 }

@@ -63,6 +63,12 @@ export function formatRuleStep(t, { ruleId, reasons, level }, record) {
   };
 }
 
+/** Formats a step of getRulePath as one paragraph. */
+export function formatRuleStepParagraph(t, step, record) {
+  const { sentences, detail } = formatRuleStep(t, step, record);
+  return step.level === null ? sentences[0] : `${[...sentences, detail].join(". ")}.`;
+}
+
 function formatBannerMessage(t, banner, { triageCase, evaluation }) {
   if (banner in VITAL_BANNER_CONDITIONS) {
     const { fieldName, limit } = VITAL_BANNER_CONDITIONS[banner];
@@ -84,12 +90,11 @@ function formatBannerMessage(t, banner, { triageCase, evaluation }) {
   return t(`banner.${banner}.message`, { level: evaluation.suggestedLevel });
 }
 
-export function formatBannerTitle(t, banner) {
-  return t(`banner.${banner}.title`, NEWS2_BAND_LIMITS);
-}
-
 export function formatBanner(t, banner, record) {
-  return { title: formatBannerTitle(t, banner), message: formatBannerMessage(t, banner, record) };
+  return {
+    title: t(`banner.${banner}.title`, NEWS2_BAND_LIMITS),
+    message: formatBannerMessage(t, banner, record),
+  };
 }
 
 /** Returns one paragraph per reassessment prompt: its findings, then its question. */

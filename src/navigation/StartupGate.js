@@ -7,7 +7,7 @@ import { RootStack } from "./RootStack";
 
 /** Keeps the splash screen visible until the fonts and the stored settings are ready. */
 export function StartupGate({ areFontsReady }) {
-  const { initialTabName, error, start } = useStartup();
+  const { initialTabName, error, runStartup } = useStartup();
   const isReady = areFontsReady && (initialTabName !== null || error !== null);
 
   useEffect(() => {
@@ -20,7 +20,7 @@ export function StartupGate({ areFontsReady }) {
     return null;
   }
   return error ? (
-    <DatabaseErrorScreen error={error} onRetry={start} />
+    <DatabaseErrorScreen error={error} onRetry={runStartup} />
   ) : (
     <RootStack initialTabName={initialTabName} />
   );

@@ -7,7 +7,14 @@ import { Icon } from "../components/common/Icon";
 import { Pane } from "../components/common/Pane";
 import { SafeEdges } from "../components/common/SafeEdges";
 import { Touchable } from "../components/common/Touchable";
-import { ICON_SIZES, LAYOUT, SINGLE_LINE_MAX_FONT_SCALE, SPACING } from "../constants/theme";
+import { TAB_ROLE } from "../constants/accessibility";
+import {
+  ICON_SIZES,
+  LAYOUT,
+  SINGLE_LINE_MAX_FONT_SCALE,
+  SPACING,
+  SYMBOL_SIZES,
+} from "../constants/theme";
 import { useTheme } from "../hooks/useTheme";
 
 const TAB_ICONS = { Home: "home", History: "time", Rules: "book", Settings: "settings" };
@@ -19,7 +26,12 @@ function Tab({ name, isSelected, onPress, style }) {
   const icon = isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`;
 
   return (
-    <Touchable role="tab" aria-selected={isSelected} onPress={onPress} style={[styles.tab, style]}>
+    <Touchable
+      role={TAB_ROLE}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={[styles.tab, style]}
+    >
       <Icon name={icon} size={ICON_SIZES.lg} color={color} />
       <AppText
         size="caption"
@@ -37,6 +49,7 @@ function Tab({ name, isSelected, onPress, style }) {
 /** The bottom bar on a phone, and the side rail on a tablet. */
 export function TabBar({ state, navigation, isRail }) {
   const { colors } = useTheme();
+  const isHomeSelected = state.routes[state.index].name === "Home";
   const surfaceStyle = { backgroundColor: colors.surface, borderColor: colors.divider };
   const tabs = state.routes.map(({ key, name }, index) => (
     <Tab
@@ -59,9 +72,14 @@ export function TabBar({ state, navigation, isRail }) {
   }
   return (
     <Pane width={LAYOUT.railWidth} innerSide="end" style={[styles.rail, surfaceStyle]}>
-      <SafeEdges hasTop hasBottom>
+      {/* Continues the header, whose colour the status bar's text is chosen for. */}
+      <SafeEdges
+        hasTop
+        style={{ backgroundColor: isHomeSelected ? colors.surface : colors.header }}
+      />
+      <SafeEdges hasBottom>
         <View style={styles.mark}>
-          <AppMark size={40} />
+          <AppMark size={SYMBOL_SIZES.md} />
         </View>
         <View role="tablist" style={styles.railTabs}>
           {tabs}

@@ -18,12 +18,14 @@ async function attemptRestart({ restartApp }) {
   }
 }
 
-async function clearPendingRestart({ settingsRepository }) {
+/** Returns whether the write succeeded. It never rejects, so the app opens on a full disk. */
+async function tryStoreRestartRoute({ settingsRepository }, pendingRestartRoute) {
   try {
-    await settingsRepository.updateSettings({ pendingRestartRoute: null });
+    await settingsRepository.updateSettings({ pendingRestartRoute });
+    return true;
   } catch (error) {
-    // The app must still open on a full disk. A stale route only suppresses one restart.
-    console.warn("Clearing pendingRestartRoute failed", error);
+    console.warn("Storing pendingRestartRoute failed", error);
+    return false;
   }
 }
 
@@ -36,7 +38,7 @@ export async function changeLanguage(services, language, returnRoute) {
 
   if (isRestartNeeded) {
     await attemptRestart(services);
-    await clearPendingRestart(services);
+    await tryStoreRestartRoute(services, null);
     showToast("language.restartFailed");
   }
   applyLanguage(language);
@@ -50,12 +52,12 @@ export async function restoreLanguage(services, settings) {
 
   const isAfterRestart = settings.pendingRestartRoute !== null;
   const isRestartNeeded = !isDirectionCorrect(services, language);
-  if (isRestartNeeded && !isAfterRestart) {
-    await services.settingsRepository.updateSettings({ pendingRestartRoute: "Home" });
+  // Without a stored route, a restart could repeat forever.
+  if (isRestartNeeded && !isAfterRestart && (await tryStoreRestartRoute(services, "Home"))) {
     await attemptRestart(services);
   }
   if (isRestartNeeded || isAfterRestart) {
-    await clearPendingRestart(services);
+    await tryStoreRestartRoute(services, null);
   }
   if (isRestartNeeded) {
     showToast("language.restartFailed");

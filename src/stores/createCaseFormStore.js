@@ -2,10 +2,10 @@ import { createStore } from "zustand";
 
 import { COMPLAINT_CODES } from "../data/complaints";
 import { FORM_FIELD_NAMES, NUMBER_FIELDS } from "../engine/caseFields";
-import { createFormInputs, parseFormInputs } from "../engine/caseForm";
+import { createFormInputs, isErrorVisible, parseFormInputs } from "../engine/caseForm";
 import { normalizeNumberText } from "../engine/parseNumberInput";
 
-function withInputs(state, changedInputs) {
+function applyInputs(state, changedInputs) {
   const inputs = { ...state.inputs, ...changedInputs };
   return {
     inputs,
@@ -28,18 +28,18 @@ export function createCaseFormStore({ initialValues, isLabelEdited }) {
 
     setInput: (fieldName, input) => {
       const normalizedInput = fieldName in NUMBER_FIELDS ? normalizeNumberText(input) : input;
-      set((state) => withInputs(state, { [fieldName]: normalizedInput }));
+      set((state) => applyInputs(state, { [fieldName]: normalizedInput }));
     },
 
     setLabel: (label) =>
-      set((state) => ({ ...withInputs(state, { label }), isLabelEdited: label.trim() !== "" })),
+      set((state) => ({ ...applyInputs(state, { label }), isLabelEdited: label.trim() !== "" })),
 
     setTypedComplaint: (complaint) =>
-      set((state) => ({ ...withInputs(state, { complaint }), isComplaintListed: false })),
+      set((state) => ({ ...applyInputs(state, { complaint }), isComplaintListed: false })),
 
     setListedComplaint: (complaint, complaintName) =>
       set((state) => ({
-        ...withInputs(state, {
+        ...applyInputs(state, {
           complaint,
           label: state.isLabelEdited ? state.inputs.label : complaintName,
         }),
@@ -57,7 +57,7 @@ export function createCaseFormStore({ initialValues, isLabelEdited }) {
 
 export function selectVisibleError(state, fieldName) {
   const error = state.errors[fieldName];
-  return error && (error.isImmediate || state.blurredFieldNames.includes(fieldName)) ? error : null;
+  return isErrorVisible(error, state.blurredFieldNames.includes(fieldName)) ? error : null;
 }
 
 export function selectIsValid(state) {

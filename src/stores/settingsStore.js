@@ -12,9 +12,3 @@ export function applyLanguage(language) {
   i18n.changeLanguage(language);
   useSettingsStore.setState({ language });
 }
-
-export async function acceptDisclaimer({ settingsRepository, getCurrentTime }) {
-  const disclaimerAcceptedAt = getCurrentTime().toISOString();
-  await settingsRepository.updateSettings({ disclaimerAcceptedAt });
-  useSettingsStore.setState({ disclaimerAcceptedAt });
-}

@@ -23,10 +23,12 @@ import {
   getByRole,
   getField,
   getScreenTitle,
+  getTab,
   getText,
   listCaseRows,
   listTexts,
   queryByRole,
+  queryTab,
   translate,
 } from "../support/queries";
 import { renderApp } from "../support/renderApp";
@@ -39,10 +41,10 @@ test("check 1, fresh install: Home is unreachable until the box is ticked", asyn
 
   await pressButton("Continue");
   expect(getText("Not a medical device")).toBeOnTheScreen();
-  expect(queryByRole("tab", "Home")).toBeNull();
+  expect(queryTab("Home")).toBeNull();
 
   await acceptDisclaimer();
-  expect(getByRole("tab", "Home")).toBeSelected();
+  expect(getTab("Home")).toBeSelected();
 });
 
 test("check 2, adult vitals: NEWS2 12, high band, level 2 and two banners", async () => {

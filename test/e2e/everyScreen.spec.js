@@ -2,7 +2,7 @@ import { AxeBuilder } from "@axe-core/playwright";
 import { expect } from "@playwright/test";
 
 import { test } from "../../dev/browser/previewTest";
-import { TOURS } from "../../dev/browser/tours";
+import { SCREEN_FLOWS } from "../../dev/browser/screenFlows";
 import { findLayoutProblems } from "./findLayoutProblems";
 
 async function findAxeViolations(page) {
@@ -27,10 +27,10 @@ for (const { title, deviceName, language, findProblems } of CHECKS) {
   test.describe(`${deviceName} in ${language}`, () => {
     test.use({ deviceName, language });
 
-    for (const [tourName, runTour] of Object.entries(TOURS)) {
-      test(`${title} finds no problem on the ${tourName} screens`, async ({ driver }) => {
+    for (const [flowName, runFlow] of Object.entries(SCREEN_FLOWS)) {
+      test(`${title} finds no problem on the ${flowName} screens`, async ({ driver }) => {
         const problems = [];
-        await runTour(driver, async (screenName, { isMidGesture } = {}) => {
+        await runFlow(driver, async (screenName, { isMidGesture } = {}) => {
           await driver.waitUntilSettled();
           const screenProblems = isMidGesture ? [] : await findProblems(driver.page);
           problems.push(...screenProblems.map((problem) => `${screenName}: ${problem}`));

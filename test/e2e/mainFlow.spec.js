@@ -3,7 +3,7 @@ import { expect } from "@playwright/test";
 
 import { createPreviewDriver } from "../../dev/browser/createPreviewDriver";
 import { test } from "../../dev/browser/previewTest";
-import { BREATHLESS_ADULT } from "../../dev/browser/tours";
+import { BREATHLESS_ADULT } from "../../dev/browser/screenFlows";
 import presets from "../../src/data/presets.json";
 
 const OVERRIDE_REASON = "Readings were normal. أُعيد القياس 👍";

@@ -1,9 +1,4 @@
-import {
-  compareAcuity,
-  getRecordBanners,
-  isLowerAcuityOverride,
-  parseOverride,
-} from "../../src/engine/override";
+import { getRecordBanners, isLowerAcuityOverride, parseOverride } from "../../src/engine/override";
 import {
   createConfirmedRecord,
   createDraftRecord,
@@ -18,16 +13,6 @@ function parseWith(overrides) {
     ...overrides,
   });
 }
-
-describe("compareAcuity", () => {
-  it.each([
-    [2, "higher"],
-    [3, "same"],
-    [4, "lower"],
-  ])("rates level %i as %s relative to level 3", (level, acuity) => {
-    expect(compareAcuity(level, 3)).toBe(acuity);
-  });
-});
 
 describe("parseOverride", () => {
   it("returns the trimmed reason of a valid override", () => {

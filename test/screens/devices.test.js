@@ -118,6 +118,9 @@ describe("a screen transition", () => {
     const springSpy = jest.spyOn(Animated, "spring").mockClear();
     const timingSpy = jest.spyOn(Animated, "timing").mockClear();
     await pressButton("Practice");
+await pressBack();
+await pressTab("Settings");
+await pressButton(/Delete all cases/);
     const timedCalls = timingSpy.mock.calls.filter(([, { duration }]) => duration > 0);
     return [...springSpy.mock.calls, ...timedCalls];
   }

@@ -17,6 +17,7 @@ import {
   getByRole,
   getField,
   getScreenTitle,
+  getTab,
   getText,
   queryByRole,
 } from "../support/queries";
@@ -43,7 +44,7 @@ describe("a failed write shows a toast, keeps the input, and succeeds on retry",
     expect(getText(SAVE_FAILED)).toBeOnTheScreen();
 
     await retry(app, "Continue");
-    expect(getByRole("tab", "Home")).toBeSelected();
+    expect(getTab("Home")).toBeSelected();
   });
 
   it("in the form", async () => {
@@ -119,6 +120,17 @@ describe("a failed write shows a toast, keeps the input, and succeeds on retry",
   });
 });
 
+it("reports a deletion whose VACUUM fails as done, with a warning", async () => {
+  const app = await renderCaseDetail(createDraftRecord());
+  app.sqlite.failStatementsMatching(/^VACUUM/);
+
+  await pressButton("Delete");
+  await pressButton("Delete case");
+
+  expect(getText(/^Deleted, but traces may remain/)).toBeOnTheScreen();
+  expect(getScreenTitle()).toBe("History");
+});
+
 describe("a database that cannot be opened", () => {
   beforeEach(() => allowWarning("Start-up failed"));
 
@@ -179,7 +191,7 @@ it("recovers from a render error at Home", async () => {
   expect(getScreenTitle()).toBe("Something went wrong");
 
   await pressButton("Back to Home");
-  expect(getByRole("tab", "Home")).toBeSelected();
+  expect(getTab("Home")).toBeSelected();
 });
 
 describe("a case deleted while it is open", () => {

@@ -3,7 +3,7 @@ import { I18nManager } from "react-native";
 import { allowWarning } from "../support/environment";
 import { renderTab } from "../support/flows";
 import { advanceTime, pressRadio } from "../support/interactions";
-import { getByRole, getScreenTitle, getText, translate } from "../support/queries";
+import { getByRole, getScreenTitle, getTab, getText, translate } from "../support/queries";
 import { installApp, renderApp } from "../support/renderApp";
 
 const FIRST_LAUNCH = { language: null, isDisclaimerAccepted: false };
@@ -34,7 +34,7 @@ describe("changing the language", () => {
 
     await app.relaunch();
 
-    expect(getByRole("tab", "الرئيسية")).toBeSelected();
+    expect(getTab("الرئيسية")).toBeSelected();
   });
 
   it("does not restart for the current language", async () => {
@@ -51,7 +51,7 @@ describe("changing the language", () => {
     await pressRadio("English");
     await app.relaunch();
 
-    expect(getByRole("tab", "Home")).toBeSelected();
+    expect(getTab("Home")).toBeSelected();
     expect(I18nManager.isRTL).toBe(false);
     expect(app.restartApp).toHaveBeenCalledTimes(1);
   });
@@ -131,4 +131,15 @@ describe("a failed restart shows a message and does not loop", () => {
     expectRestartFailureInArabic();
     expect(app.restartApp).toHaveBeenCalledTimes(1);
   });
+});
+
+it("opens without a restart if the direction is wrong and nothing can be stored", async () => {
+  allowWarning("Storing pendingRestartRoute failed");
+  const app = await installApp({ language: "ar", isRightToLeft: false });
+  app.sqlite.failStatementsMatching(/UPDATE settings/);
+
+  await app.launch();
+
+  expect(app.restartApp).not.toHaveBeenCalled();
+  expect(getTab("الرئيسية")).toBeSelected();
 });

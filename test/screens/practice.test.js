@@ -80,6 +80,18 @@ describe("a question", () => {
     expect(queryText("How published ESI differs")).toBeNull();
   });
 
+  it("names the value that decided in the feedback", async () => {
+    const isDecidedByPain = ({ triageCase, evaluation }) =>
+      evaluation.reasons.join() === "severePain" && triageCase.pain === 8;
+    await renderRound(findRoundCode(isDecidedByPain));
+
+    await pressLevel(3);
+
+    expect(
+      getText(/Pain score is 8, at or above 7\. The ESI path gives level 2\.$/),
+    ).toBeOnTheScreen();
+  });
+
   it("keeps the first answer", async () => {
     await renderRound(LEVEL_3_CODE);
 

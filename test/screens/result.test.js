@@ -15,6 +15,7 @@ import {
   getByRole,
   getField,
   getScreenTitle,
+  getTab,
   getText,
   listLabels,
   listTexts,
@@ -100,7 +101,7 @@ describe("reassessment prompts", () => {
 
     expect(listTexts(/^Reassess|\?$/)).toEqual([
       "Reassess before you confirm",
-      "Heart rate 200 is 200 or more. Is a lifesaving intervention needed?",
+      "Heart rate is 200, at or above 200. Is a lifesaving intervention needed?",
       "Heart rate 200 is above 120, the limit at this age. Is this a high-risk situation?",
     ]);
     expect(getByRole("img", "Suggested level 5, Non-urgent")).toBeOnTheScreen();
@@ -153,12 +154,12 @@ describe("Confirm", () => {
   it("returns to Home each time, even when the draft was opened from History", async () => {
     await renderResult();
     await pressButton("Confirm");
-    expect(getByRole("tab", "Home")).toBeSelected();
+    expect(getTab("Home")).toBeSelected();
 
     await openCopyFromHistory();
     await pressButton("Confirm");
 
-    expect(getByRole("tab", "Home")).toBeSelected();
+    expect(getTab("Home")).toBeSelected();
   });
 
   it("does not make a later override from History return to Home", async () => {
@@ -169,7 +170,7 @@ describe("Confirm", () => {
     await saveOverride(3, "Looks unwell on reassessment");
     await pressBack();
 
-    expect(getByRole("tab", "History")).toBeSelected();
+    expect(getTab("History")).toBeSelected();
   });
 
   it("removes the form and Result from the stack", async () => {

@@ -3,7 +3,7 @@ import { createConfirmedRecord } from "../fakes/createRecord";
 import { allowWarning } from "../support/environment";
 import { renderTab, typeDeleteAllKeyword } from "../support/flows";
 import { pressButton, replaceText, waitUntilIdle } from "../support/interactions";
-import { getButton, getText, queryByRole, translate } from "../support/queries";
+import { getButton, getText, queryByRole, queryTab, translate } from "../support/queries";
 
 const RECORD = createConfirmedRecord();
 
@@ -61,7 +61,7 @@ describe("Delete all", () => {
 
     await app.relaunch();
 
-    expect(queryByRole("tab", "الإعدادات")).toBeOnTheScreen();
+    expect(queryTab("الإعدادات")).toBeOnTheScreen();
   });
 
   it("removes exported files from the cache", async () => {
@@ -136,4 +136,12 @@ describe("Export history", () => {
     await pressButton("Export history");
     expect(app.fileSharing.sharedFiles).toHaveLength(1);
   });
+});
+
+it("hides the screen behind a dialog from screen readers", async () => {
+  await renderTab("Settings");
+
+  await pressButton(/Delete all cases/);
+
+  expect(queryTab("Settings")).toBeNull();
 });

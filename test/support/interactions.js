@@ -1,7 +1,7 @@
 import { act, userEvent } from "@testing-library/react-native";
 
-import { TAP_GUARD_MS } from "../../src/components/common/TapGuard";
-import { getButton, getByRole, getField, translate } from "./queries";
+import { TAP_GUARD_MS } from "../../src/constants/timing";
+import { getButton, getByRole, getField, getTab, translate } from "./queries";
 
 export const user = userEvent.setup();
 
@@ -25,7 +25,7 @@ export function pressButton(name) {
 }
 
 export function pressTab(name) {
-  return press(getByRole("tab", name));
+  return press(getTab(name));
 }
 
 export function pressRadio(name) {

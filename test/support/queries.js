@@ -1,6 +1,7 @@
 import { getDefaultNormalizer, screen } from "@testing-library/react-native";
 import { I18nManager } from "react-native";
 
+import { TAB_ROLE } from "../../src/constants/accessibility";
 import { i18n } from "../../src/i18n/i18n";
 
 // The marks and isolates that the app adds at render.
@@ -35,6 +36,14 @@ export function queryByRole(role, name, container = screen) {
 
 export function getButton(name) {
   return getByRole("button", name);
+}
+
+export function getTab(name) {
+  return getByRole(TAB_ROLE, name);
+}
+
+export function queryTab(name) {
+  return queryByRole(TAB_ROLE, name);
 }
 
 export function getField(label) {

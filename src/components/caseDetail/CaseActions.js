@@ -18,7 +18,7 @@ export function CaseActions({ triageCase, onDelete }) {
   const isDraft = triageCase.state === "draft";
   const getIcon = (name) => (isNarrow ? undefined : name);
 
-  const [duplicate] = useAsyncAction(async () => {
+  const [openDuplicate] = useAsyncAction(async () => {
     const id = await duplicateCase(services, triageCase);
     navigation.navigate("CaseEntry", { draft: { ...triageCase, id } });
     showToast("toast.duplicated");
@@ -37,7 +37,7 @@ export function CaseActions({ triageCase, onDelete }) {
           label={t("caseDetail.duplicate")}
           icon={getIcon("copy-outline")}
           variant={isDraft ? "outline" : "primary"}
-          onPress={duplicate}
+          onPress={openDuplicate}
         />
         {isDraft && (
           <AppButton

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { RADIUS, SPACING } from "../../constants/theme";
+import { RADIUS, SPACING, SYMBOL_SIZES } from "../../constants/theme";
 import { useLayout } from "../../hooks/useLayout";
 import { useTheme } from "../../hooks/useTheme";
 import { formatDateTime } from "../../i18n/formatDate";
@@ -16,7 +16,7 @@ function LevelSummary({ caption, level }) {
   const { t } = useTranslation();
   return (
     <View accessible style={styles.level}>
-      <LevelBadge level={level} size={40} />
+      <LevelBadge level={level} size={SYMBOL_SIZES.md} />
       <View style={styles.levelText}>
         <AppText size="caption" isSecondary>
           {caption}

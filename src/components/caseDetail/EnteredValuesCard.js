@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { Divider } from "react-native-paper";
 
-import { ASSESSMENT_FIELD_NAMES } from "../../engine/caseFields";
+import { CLINICAL_FIELD_NAMES } from "../../engine/caseFields";
 import { formatComplaint, formatFieldValue } from "../../i18n/caseText";
 import { formatDateTime } from "../../i18n/formatDate";
 import { Card } from "../common/Card";
@@ -16,7 +16,7 @@ export function EnteredValuesCard({ record: { triageCase, evaluation } }) {
         value={formatComplaint(t, triageCase.complaint)}
         isUserText
       />
-      {["ageYears", ...ASSESSMENT_FIELD_NAMES].map((fieldName) => (
+      {CLINICAL_FIELD_NAMES.map((fieldName) => (
         <ValueRow
           key={fieldName}
           label={t(`field.${fieldName}.label`)}

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { evaluateCase } from "../../engine/evaluateCase";
-import { useCaseForm } from "../../hooks/useCaseForm";
+import { useDeferredCaseForm } from "../../hooks/useCaseForm";
 import { formatPrompts } from "../../i18n/evaluationText";
 import { selectIsValid } from "../../stores/createCaseFormStore";
 import { Card } from "../common/Card";
@@ -12,7 +12,7 @@ import { HelpLink } from "./HelpLink";
 
 function LivePrompts() {
   const { t } = useTranslation();
-  const prompts = useCaseForm((state) =>
+  const prompts = useDeferredCaseForm((state) =>
     selectIsValid(state)
       ? formatPrompts(t, state.values, evaluateCase(state.values, null).suggestedLevel)
       : [],

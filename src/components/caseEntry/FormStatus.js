@@ -1,9 +1,9 @@
-import { useContext } from "react";
+import { memo, useContext } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { ICON_SIZES, SINGLE_LINE_MAX_FONT_SCALE, SPACING } from "../../constants/theme";
-import { CaseFormContext, useCaseForm } from "../../hooks/useCaseForm";
+import { SINGLE_LINE_MAX_FONT_SCALE, SPACING } from "../../constants/theme";
+import { CaseFormContext, useDeferredCaseForm } from "../../hooks/useCaseForm";
 import { useTheme } from "../../hooks/useTheme";
 import { formatList } from "../../i18n/caseText";
 import { selectVisibleError } from "../../stores/createCaseFormStore";
@@ -11,30 +11,25 @@ import { AppText } from "../common/AppText";
 import { Icon } from "../common/Icon";
 import { Touchable } from "../common/Touchable";
 
-function selectWrongFieldNames(state) {
-  return Object.keys(state.errors).filter(
+function selectInvalidFieldNames(state) {
+  return Object.keys(state.errors);
+}
+
+function selectVisibleErrorFieldNames(state) {
+  return selectInvalidFieldNames(state).filter(
     (name) => state.errors[name].code !== "required" && selectVisibleError(state, name) !== null,
   );
 }
 
-/** Names the fields that block Evaluate, wrong ones before missing ones, and moves to the first. */
-export function FormStatus() {
+const StatusButton = memo(function StatusButton({ fieldNames, hasVisibleError }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { store, fieldFocus } = useContext(CaseFormContext);
-  const wrongFieldNames = useCaseForm(selectWrongFieldNames);
-  const invalidFieldNames = useCaseForm((state) => Object.keys(state.errors));
-
-  if (invalidFieldNames.length === 0) {
-    return null;
-  }
-  const isWrong = wrongFieldNames.length > 0;
-  const fieldNames = isWrong ? wrongFieldNames : invalidFieldNames;
   const fields = formatList(
     t,
     fieldNames.map((name) => t(`field.${name}.inline`)),
   );
-  const color = isWrong ? colors.error : colors.primary;
+  const color = hasVisibleError ? colors.error : colors.primary;
 
   const moveToField = () => {
     store.getState().markBlurred(fieldNames[0]);
@@ -47,11 +42,7 @@ export function FormStatus() {
       onPress={moveToField}
       style={styles.row}
     >
-      <Icon
-        name={isWrong ? "alert-circle" : "arrow-up-circle-outline"}
-        size={ICON_SIZES.md}
-        color={color}
-      />
+      <Icon name={hasVisibleError ? "alert-circle" : "arrow-up-circle-outline"} color={color} />
       <AppText
         size="caption"
         isBold
@@ -59,9 +50,25 @@ export function FormStatus() {
         maxFontSizeMultiplier={SINGLE_LINE_MAX_FONT_SCALE}
         style={styles.text}
       >
-        {t(isWrong ? "caseEntry.checkFields" : "caseEntry.missingFields", { fields })}
+        {t(hasVisibleError ? "caseEntry.checkFields" : "caseEntry.missingFields", { fields })}
       </AppText>
     </Touchable>
+  );
+});
+
+/** Names the fields that block Evaluate, visible errors first, and moves to the first. */
+export function FormStatus() {
+  const visibleErrorFieldNames = useDeferredCaseForm(selectVisibleErrorFieldNames);
+  const invalidFieldNames = useDeferredCaseForm(selectInvalidFieldNames);
+  const hasVisibleError = visibleErrorFieldNames.length > 0;
+
+  return (
+    invalidFieldNames.length > 0 && (
+      <StatusButton
+        fieldNames={hasVisibleError ? visibleErrorFieldNames : invalidFieldNames}
+        hasVisibleError={hasVisibleError}
+      />
+    )
   );
 }
 

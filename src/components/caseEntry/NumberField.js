@@ -1,22 +1,19 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { FONTS, SPACING, TEXT_SIZES } from "../../constants/theme";
 import { NUMBER_FIELDS } from "../../engine/caseFields";
 import { getNews2Points } from "../../engine/news2";
-import { useCaseForm, useFormField } from "../../hooks/useCaseForm";
+import { useDeferredCaseForm, useFormField } from "../../hooks/useCaseForm";
 import { AppText } from "../common/AppText";
 import { PointsBadge } from "../common/PointsBadge";
 import { TextField } from "../common/TextField";
 
-/** `nextFieldName` is the field that the keyboard's Next key moves to. */
-export function NumberField({ fieldName, nextFieldName, hint }) {
+const UnitAndPoints = memo(function UnitAndPoints({ fieldName }) {
   const { t } = useTranslation();
-  const { input, errorMessage, setInput, markBlurred, registerElement, focusField } =
-    useFormField(fieldName);
-  const points = useCaseForm((state) => getNews2Points(state.values, fieldName));
-
-  const accessory = (
+  const points = useDeferredCaseForm((state) => getNews2Points(state.values, fieldName));
+  return (
     <View style={styles.accessory}>
       <AppText size="caption" isSecondary>
         {t(`field.${fieldName}.unit`)}
@@ -24,6 +21,13 @@ export function NumberField({ fieldName, nextFieldName, hint }) {
       {points > 0 && <PointsBadge points={points} />}
     </View>
   );
+});
+
+/** `nextFieldName` is the field that the keyboard's Next key moves to. */
+export function NumberField({ fieldName, nextFieldName, hint }) {
+  const { t } = useTranslation();
+  const { input, errorMessage, setInput, markBlurred, registerElement, focusField } =
+    useFormField(fieldName);
 
   return (
     <TextField
@@ -40,7 +44,7 @@ export function NumberField({ fieldName, nextFieldName, hint }) {
       inputAccessoryViewButtonLabel={t(nextFieldName ? "common.next" : "common.done")}
       submitBehavior={nextFieldName ? "submit" : "blurAndSubmit"}
       onSubmitEditing={() => nextFieldName && focusField(nextFieldName)}
-      endAccessory={accessory}
+      endAccessory={<UnitAndPoints fieldName={fieldName} />}
       inputStyle={styles.input}
     />
   );

@@ -1,11 +1,13 @@
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
-import { useKeyboardState } from "react-native-keyboard-controller";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Modal, Portal } from "react-native-paper";
 
-import { RADIUS, SPACING } from "../../constants/theme";
+import { LAYOUT, RADIUS, SPACING } from "../../constants/theme";
 import { useAccessibilityFocus } from "../../hooks/useAccessibilityFocus";
+import { useKeyboardOverlap } from "../../hooks/useKeyboardOverlap";
 import { useTheme } from "../../hooks/useTheme";
+import { registerOpenDialog } from "../../stores/dialogStore";
 import { AppText } from "./AppText";
 import { ButtonRow } from "./ButtonRow";
 
@@ -22,7 +24,12 @@ function DialogTitle({ title }) {
 export function AppDialog({ title, buttons, onDismiss, children }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboardOverlap = useKeyboardOverlap();
+  // Paper's iOS Surface applies width and maxWidth to different views, so the width is computed.
+  const width = Math.min(LAYOUT.dialogMaxWidth, useWindowDimensions().width - 2 * SPACING.lg);
+  const buttonRow = <ButtonRow>{buttons}</ButtonRow>;
+
+  useEffect(() => registerOpenDialog(), []);
 
   return (
     <Portal>
@@ -30,15 +37,17 @@ export function AppDialog({ title, buttons, onDismiss, children }) {
         visible
         onDismiss={onDismiss}
         overlayAccessibilityLabel={t("common.closeDialog")}
-        style={[styles.overlay, { paddingBottom: keyboardHeight + SPACING.lg }]}
-        contentContainerStyle={[styles.dialog, { backgroundColor: colors.surface }]}
+        style={[styles.overlay, { paddingBottom: keyboardOverlap + SPACING.lg }]}
+        contentContainerStyle={[styles.dialog, { width, backgroundColor: colors.surface }]}
       >
         <View role="dialog" aria-label={title} style={styles.frame}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <DialogTitle title={title} />
             {children}
+            {/* Above the keyboard there may be no room for fixed buttons. */}
+            {keyboardOverlap > 0 && buttonRow}
           </ScrollView>
-          <ButtonRow>{buttons}</ButtonRow>
+          {keyboardOverlap === 0 && buttonRow}
         </View>
       </Modal>
     </Portal>
@@ -47,7 +56,7 @@ export function AppDialog({ title, buttons, onDismiss, children }) {
 
 const styles = StyleSheet.create({
   overlay: { alignItems: "center", padding: SPACING.lg },
-  dialog: { width: "100%", maxWidth: 440, maxHeight: "100%", borderRadius: RADIUS.sheet },
+  dialog: { maxHeight: "100%", borderRadius: RADIUS.sheet },
   frame: { flexShrink: 1, padding: SPACING.xl, gap: SPACING.lg },
   content: { gap: SPACING.md },
 });

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, Text } from "react-native";
 
 import { FONTS, TEXT_SIZES } from "../../constants/theme";
@@ -5,7 +6,7 @@ import { useTheme } from "../../hooks/useTheme";
 import { formatBidiText } from "../../i18n/formatBidiText";
 
 /** The only text component. Text with `isUserText` is rendered unchanged, in its own direction. */
-export function AppText({
+export const AppText = memo(function AppText({
   size = "body",
   color,
   isBold,
@@ -33,7 +34,7 @@ export function AppText({
       {isFormatted ? formatBidiText(children, isRightToLeft) : children}
     </Text>
   );
-}
+});
 
 const sizeStyles = StyleSheet.create(TEXT_SIZES);
 

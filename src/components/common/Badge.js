@@ -1,11 +1,11 @@
 import { StyleSheet, View } from "react-native";
 
-import { RADIUS, SPACING } from "../../constants/theme";
+import { RADIUS, SPACING, SYMBOL_SIZES } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
 import { AppText } from "./AppText";
 
 /** A square with a short value. Without a `tone` it is the dashed placeholder of a blank value. */
-export function Badge({ text, tone, label, size = 28, style }) {
+export function Badge({ text, tone, label, size = SYMBOL_SIZES.sm }) {
   const { colors } = useTheme();
   const toneStyle = tone
     ? { backgroundColor: tone.fill }
@@ -15,7 +15,7 @@ export function Badge({ text, tone, label, size = 28, style }) {
       accessible
       role="img"
       aria-label={label}
-      style={[styles.badge, { minWidth: size, minHeight: size }, toneStyle, style]}
+      style={[styles.badge, { minWidth: size, minHeight: size }, toneStyle]}
     >
       <AppText size="small" isBold isCentered color={tone?.text ?? colors.secondaryText}>
         {tone ? text : "–"}

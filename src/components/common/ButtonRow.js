@@ -8,7 +8,6 @@ export function ButtonRow({ children }) {
   const buttons = Children.toArray(children);
   return (
     <View style={styles.row}>
-      {" "}
       {buttons.map((button) => (
         <View key={button.key} style={[styles.cell, buttons.length === 2 && styles.pairCell]}>
           {button}

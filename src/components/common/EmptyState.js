@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import { SPACING } from "../../constants/theme";
+import { SPACING, SYMBOL_SIZES } from "../../constants/theme";
 import { AppText } from "./AppText";
 import { IconCircle } from "./IconCircle";
 
@@ -8,7 +8,7 @@ import { IconCircle } from "./IconCircle";
 export function EmptyState({ icon, toneName, title, message, children }) {
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.container}>
-      <IconCircle name={icon} toneName={toneName} diameter={80} />
+      <IconCircle name={icon} toneName={toneName} diameter={SYMBOL_SIZES.lg} />
       <View style={styles.text}>
         <AppText role="heading" size="heading" isBold isCentered>
           {title}

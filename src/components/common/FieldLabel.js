@@ -1,10 +1,11 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "../../constants/theme";
 import { AppText } from "./AppText";
 
 /** The static label above a control; `accessory` is at the end of its row. */
-export function FieldLabel({ accessory, children }) {
+export const FieldLabel = memo(function FieldLabel({ accessory, children }) {
   return (
     <View style={styles.row}>
       <AppText size="small" isBold style={styles.text}>
@@ -13,7 +14,7 @@ export function FieldLabel({ accessory, children }) {
       {accessory}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

@@ -1,5 +1,6 @@
 import { ScrollView, StyleSheet, View } from "react-native";
 
+import { TAB_ROLE } from "../../constants/accessibility";
 import { LAYOUT, SPACING } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
 import { AppText } from "./AppText";
@@ -26,7 +27,7 @@ export function FilterTabs({ options, value, onChange }) {
             return (
               <Touchable
                 key={option.value}
-                role="tab"
+                role={TAB_ROLE}
                 aria-selected={isSelected}
                 onPress={() => onChange(option.value)}
                 style={[styles.tab, isSelected && { borderBottomColor: colors.primary }]}

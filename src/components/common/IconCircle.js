@@ -1,10 +1,10 @@
 import { StyleSheet, View } from "react-native";
 
-import { RADIUS } from "../../constants/theme";
+import { RADIUS, SYMBOL_SIZES } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
 import { Icon } from "./Icon";
 
-export function IconCircle({ name, toneName = "info", diameter = 40 }) {
+export function IconCircle({ name, toneName = "info", diameter = SYMBOL_SIZES.md }) {
   const tone = useTheme().tones[toneName];
   return (
     <View

@@ -1,10 +1,11 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useTheme } from "../../hooks/useTheme";
 import { Badge } from "./Badge";
 
 /** NEWS2 points. Null `points` belong to a blank vital sign. */
-export function PointsBadge({ points, style }) {
+export const PointsBadge = memo(function PointsBadge({ points }) {
   const { t } = useTranslation();
   const { pointTones } = useTheme();
   return (
@@ -12,7 +13,6 @@ export function PointsBadge({ points, style }) {
       text={points > 0 ? `+${points}` : points}
       tone={pointTones[points]}
       label={points === null ? t("news2.notScored") : t("news2.points", { count: points })}
-      style={style}
     />
   );
-}
+});

@@ -18,7 +18,7 @@ export function QueryState({ query }) {
         title={t("loadError.title")}
         message={t("loadError.message")}
       >
-        <AppButton label={t("common.retry")} icon="refresh" onPress={query.reload} />
+        <AppButton label={t("common.retry")} icon="refresh" onPress={query.retryQuery} />
       </EmptyState>
     );
   }
@@ -26,7 +26,8 @@ export function QueryState({ query }) {
     <ActivityIndicator
       size="large"
       color={colors.primary}
-      aria-label={t("common.loading")}
+      accessible
+      accessibilityLabel={t("common.loading")}
       style={styles.indicator}
     />
   );

@@ -1,11 +1,12 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { useEffect } from "react";
+import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { BackHandler, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { LAYOUT, RADIUS, SPACING } from "../../constants/theme";
 import { useAccessibilityFocus } from "../../hooks/useAccessibilityFocus";
+import { useKeyboardOverlap } from "../../hooks/useKeyboardOverlap";
 import { useLayout } from "../../hooks/useLayout";
 import { useTheme } from "../../hooks/useTheme";
 import { AppText } from "./AppText";
@@ -19,7 +20,7 @@ function Backdrop(props) {
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       accessibilityLabel={t("common.closeDialog")}
-      accessibilityHint=""
+      accessibilityHint={t("common.closeDialogHint")}
     />
   );
 }
@@ -34,8 +35,13 @@ function Handle() {
   return <View style={[styles.handle, { backgroundColor: colors.outline }]} />;
 }
 
-/** A bottom sheet that is open while it is mounted. Android's back button dismisses it. */
-export function Sheet({ title, onDismiss, children }) {
+/**
+ * A bottom sheet that is open while it is mounted. Android's back button dismisses it. If the
+ * keyboard shortens it, it scrolls to `inputOffset`, the position of its text input.
+ */
+export function Sheet({ title, inputOffset, onDismiss, children }) {
+  const scrollRef = useRef(null);
+  const isKeyboardVisible = useKeyboardOverlap() > 0;
   const insets = useSafeAreaInsets();
   const { width } = useLayout();
   const titleRef = useAccessibilityFocus(true);
@@ -47,6 +53,12 @@ export function Sheet({ title, onDismiss, children }) {
     });
     return () => subscription.remove();
   }, [onDismiss]);
+
+  const scrollToInput = () => {
+    if (isKeyboardVisible) {
+      scrollRef.current.scrollTo({ y: inputOffset, animated: false });
+    }
+  };
 
   return (
     <BottomSheet
@@ -60,9 +72,15 @@ export function Sheet({ title, onDismiss, children }) {
       backgroundComponent={Background}
       handleComponent={Handle}
       onClose={onDismiss}
-      style={{ marginHorizontal: Math.max(0, (width - LAYOUT.columnMaxWidth) / 2) }}
+      style={{
+        marginHorizontal: Math.max(insets.left, insets.right, (width - LAYOUT.columnMaxWidth) / 2),
+      }}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView
+        ref={scrollRef}
+        onLayout={scrollToInput}
+        keyboardShouldPersistTaps="handled"
+      >
         <View
           role="dialog"
           aria-label={title}

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-import { ICON_SIZES, RADIUS } from "../../constants/theme";
+import { ICON_SIZES, RADIUS, SYMBOL_SIZES } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
@@ -28,8 +28,8 @@ export function StepMarker({ ruleId, isActive }) {
 
 const styles = StyleSheet.create({
   marker: {
-    width: 28,
-    height: 28,
+    width: SYMBOL_SIZES.sm,
+    height: SYMBOL_SIZES.sm,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: RADIUS.round,

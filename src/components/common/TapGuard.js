@@ -2,7 +2,7 @@ import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-export const TAP_GUARD_MS = 450;
+import { TAP_GUARD_MS } from "../../constants/timing";
 
 /**
  * Absorbs touches for TAP_GUARD_MS after its screen gains focus, so that the second tap of a

@@ -6,6 +6,9 @@ import { useTheme } from "../../hooks/useTheme";
 import { FieldLabel } from "./FieldLabel";
 import { FieldMessage } from "./FieldMessage";
 
+// Paper animates its floating label on every keystroke, even when there is no such label.
+const UNANIMATED_THEME = { animation: { scale: 0 } };
+
 /** An outlined input with a static label above it and its message below it. */
 export function TextField({
   label,
@@ -44,6 +47,7 @@ export function TextField({
       {label !== undefined && <FieldLabel accessory={labelAccessory}>{label}</FieldLabel>}
       <PaperTextInput
         mode="outlined"
+        theme={UNANIMATED_THEME}
         dense
         aria-label={label}
         accessibilityHint={error || hint}

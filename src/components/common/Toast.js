@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { useKeyboardState } from "react-native-keyboard-controller";
 import { Portal, Snackbar } from "react-native-paper";
 
 import { LAYOUT, RADIUS } from "../../constants/theme";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { useKeyboardOverlap } from "../../hooks/useKeyboardOverlap";
 import { useTheme } from "../../hooks/useTheme";
 import { hideToast, useToastStore } from "../../stores/toastStore";
 import { AppText } from "./AppText";
@@ -16,7 +16,7 @@ const BOTTOM_OFFSET = 80;
 
 function ToastMessage({ message }) {
   const { tones } = useTheme();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboardOverlap = useKeyboardOverlap();
   useAnnouncement(message);
 
   return (
@@ -26,9 +26,9 @@ function ToastMessage({ message }) {
         duration={BASE_DURATION_MS + message.length * DURATION_PER_CHARACTER_MS}
         onDismiss={hideToast}
         testID="toast"
-        pointerEvents="none"
+
         accessibilityLiveRegion="none"
-        wrapperStyle={[styles.wrapper, { bottom: keyboardHeight + BOTTOM_OFFSET }]}
+        wrapperStyle={[styles.wrapper, { bottom: keyboardOverlap + BOTTOM_OFFSET }]}
         style={styles.snackbar}
       >
         <AppText size="small" color={tones.inverse.text}>
@@ -47,6 +47,6 @@ export function Toast() {
 }
 
 const styles = StyleSheet.create({
-  wrapper: { maxWidth: LAYOUT.columnMaxWidth, alignSelf: "center" },
+  wrapper: { maxWidth: LAYOUT.columnMaxWidth, alignSelf: "center", pointerEvents: "none" },
   snackbar: { borderRadius: RADIUS.control },
 });

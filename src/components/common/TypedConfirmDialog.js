@@ -11,7 +11,7 @@ export function TypedConfirmDialog(dialogProps) {
   const { t } = useTranslation();
   const [text, setText] = useState("");
   const isKeywordTyped = [UNIVERSAL_KEYWORD, t("typedConfirm.keyword")].includes(text.trim());
-  const isCaseWrong = !isKeywordTyped && text.trim().toUpperCase() === UNIVERSAL_KEYWORD;
+  const hasLetterCaseMismatch = !isKeywordTyped && text.trim().toUpperCase() === UNIVERSAL_KEYWORD;
 
   return (
     <ConfirmDialog {...dialogProps} isConfirmDisabled={!isKeywordTyped}>
@@ -19,7 +19,7 @@ export function TypedConfirmDialog(dialogProps) {
         label={t("typedConfirm.label")}
         value={text}
         onChangeText={setText}
-        error={isCaseWrong ? t("typedConfirm.capitalLetters") : null}
+        error={hasLetterCaseMismatch ? t("typedConfirm.capitalLetters") : null}
         autoCapitalize="characters"
         autoCorrect={false}
       />

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { SPACING } from "../../constants/theme";
+import { SPACING, SYMBOL_SIZES } from "../../constants/theme";
 import { AppMark } from "../common/AppMark";
 import { AppText } from "../common/AppText";
 import { FeatureList } from "../common/FeatureList";
@@ -24,7 +24,7 @@ export function DisclaimerContent() {
   return (
     <>
       <View style={styles.brand}>
-        <AppMark size={80} />
+        <AppMark size={SYMBOL_SIZES.lg} />
         <AppText role="heading" size="display" isBold isCentered style={styles.name}>
           {t("app.name")}
         </AppText>

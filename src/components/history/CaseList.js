@@ -1,10 +1,11 @@
-import { useEffect, useRef } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { LAYOUT, SPACING } from "../../constants/theme";
 import { QueryState } from "../common/QueryState";
 import { SafeEdges } from "../common/SafeEdges";
+
+const MIN_ROW_HEIGHT = 100;
 
 function getItemKey(item) {
   return item.id;
@@ -12,13 +13,8 @@ function getItemKey(item) {
 
 /** The virtualized rows of a useCaseList result, or its loading, error or empty state. */
 export function CaseList({ list, renderRow, emptyState, hasBottomInset }) {
-  const listRef = useRef(null);
+  const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const loadedFilter = list.data?.filter;
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [loadedFilter]);
 
   if (list.data === undefined) {
     return <QueryState query={list} />;
@@ -29,12 +25,14 @@ export function CaseList({ list, renderRow, emptyState, hasBottomInset }) {
   return (
     <SafeEdges style={styles.fill}>
       <FlatList
-        ref={listRef}
+        // A new filter starts at the top, with only the first rows rendered.
+        key={JSON.stringify(list.data.filter)}
         testID="case-list"
         data={list.data.items}
         keyExtractor={getItemKey}
         renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
-        onEndReached={list.loadMore}
+        onEndReached={list.loadNextPage}
+        initialNumToRender={Math.ceil(height / MIN_ROW_HEIGHT)}
         windowSize={5}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

@@ -1,20 +1,19 @@
 import { useTranslation } from "react-i18next";
 
-import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { useDeletion } from "../../hooks/useDeletion";
 import { useServices } from "../../hooks/useServices";
 import { deleteCase } from "../../services/caseService";
-import { showToast } from "../../stores/toastStore";
 import { AppText } from "../common/AppText";
 import { ConfirmDialog } from "../common/ConfirmDialog";
 
 export function DeleteCaseDialog({ caseId, label, onCancel, onDeleted }) {
   const { t } = useTranslation();
   const services = useServices();
-  const [confirm, isDeleting] = useAsyncAction(async () => {
-    await deleteCase(services, caseId);
-    showToast("toast.deleted");
-    onDeleted();
-  }, "toast.deleteFailed");
+  const [confirmDeletion, isDeleting] = useDeletion({
+    deleteData: () => deleteCase(services, caseId),
+    successKey: "toast.deleted",
+    onDeleted,
+  });
 
   return (
     <ConfirmDialog
@@ -23,7 +22,7 @@ export function DeleteCaseDialog({ caseId, label, onCancel, onDeleted }) {
       confirmLabel={t("deleteCase.confirm")}
       isBusy={isDeleting}
       onCancel={onCancel}
-      onConfirm={confirm}
+      onConfirm={confirmDeletion}
     >
       <AppText isBold isUserText>
         {label}

@@ -3,7 +3,7 @@ import { StatusBar } from "expo-status-bar";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { SINGLE_LINE_MAX_FONT_SCALE, SPACING } from "../../constants/theme";
+import { SINGLE_LINE_MAX_FONT_SCALE, SPACING, SYMBOL_SIZES } from "../../constants/theme";
 import { useAccessibilityFocus } from "../../hooks/useAccessibilityFocus";
 import { useLayout } from "../../hooks/useLayout";
 import { useTheme } from "../../hooks/useTheme";
@@ -22,7 +22,7 @@ export function HomeHeader() {
     <SafeEdges hasTop style={{ backgroundColor: colors.surface }}>
       {isFocused && <StatusBar style="auto" />}
       <View style={styles.row}>
-        {!hasRail && <AppMark size={40} />}
+        {!hasRail && <AppMark size={SYMBOL_SIZES.md} />}
         <View style={styles.text}>
           <AppText
             ref={titleRef}

@@ -1,14 +1,24 @@
 import { useTranslation } from "react-i18next";
 
 import { ACUITY_APPEARANCES } from "../../constants/acuityAppearances";
-import { compareAcuity } from "../../engine/override";
+import { compareAcuity } from "../../engine/compareAcuity";
 import { getEsiDifference } from "../../engine/practice/feedback";
+import { getDecidingStep } from "../../engine/rulePath";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { formatLevel } from "../../i18n/caseText";
+import { formatRuleStepParagraph } from "../../i18n/evaluationText";
 import { Banner } from "../common/Banner";
 import { News2Card } from "../result/News2Card";
 import { RulePathCard } from "../result/RulePathCard";
 import { DifferencesCard } from "../rules/DifferencesCard";
+
+// The scenario explains its flags and resources, which is not the whole answer if a value decided.
+function formatExplanation(t, entry) {
+  const explanation = t(`scenario.${entry.scenarioId}.explanation`);
+  return getEsiDifference(entry.evaluation) === null
+    ? explanation
+    : `${explanation}\n${formatRuleStepParagraph(t, getDecidingStep(entry.evaluation), entry)}`;
+}
 
 export function AnswerFeedback({ entry, answer }) {
   const { t } = useTranslation();
@@ -20,11 +30,7 @@ export function AnswerFeedback({ entry, answer }) {
 
   return (
     <>
-      <Banner
-        {...ACUITY_APPEARANCES[acuity]}
-        title={title}
-        message={t(`scenario.${entry.scenarioId}.explanation`)}
-      />
+      <Banner {...ACUITY_APPEARANCES[acuity]} title={title} message={formatExplanation(t, entry)} />
       <RulePathCard record={entry} />
       {difference && <DifferencesCard differences={[difference]} />}
       {difference === "news2Floor" && <News2Card record={entry} />}

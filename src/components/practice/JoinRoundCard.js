@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
+import { isErrorVisible } from "../../engine/caseForm";
 import { normalizeNumberText } from "../../engine/parseNumberInput";
 import {
   FOCUSED_CODE_LENGTH,
@@ -20,13 +21,12 @@ export function JoinRoundCard({ onJoin }) {
   const [text, setText] = useState("");
   const [isSubmitted, setIsSubmitted] = useState(false);
   const { value: roundCode, error } = parseRoundCode(text);
-  const isErrorVisible = error !== null && (isSubmitted || error.isImmediate);
 
   const changeText = (nextText) => {
     setText(normalizeNumberText(nextText));
     setIsSubmitted(false);
   };
-  const submit = () => {
+  const submitCode = () => {
     setIsSubmitted(true);
     if (error === null) {
       Keyboard.dismiss();
@@ -42,14 +42,18 @@ export function JoinRoundCard({ onJoin }) {
       <TextField
         label={t("practice.join.label")}
         value={text}
-        error={isErrorVisible ? t(`practice.join.error.${error.code}`, CODE_LENGTHS) : null}
+        error={
+          isErrorVisible(error, isSubmitted)
+            ? t(`practice.join.error.${error.code}`, CODE_LENGTHS)
+            : null
+        }
         onChangeText={changeText}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitCode}
         inputMode="numeric"
         returnKeyType="go"
         inputAccessoryViewButtonLabel={t("practice.join.button")}
       />
-      <AppButton label={t("practice.join.button")} variant="outline" onPress={submit} />
+      <AppButton label={t("practice.join.button")} variant="outline" onPress={submitCode} />
     </Card>
   );
 }

@@ -2,11 +2,11 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "../../constants/theme";
-import { ASSESSMENT_FIELD_NAMES } from "../../engine/caseFields";
+import { CLINICAL_FIELD_NAMES } from "../../engine/caseFields";
 import { getRulePath, PATH_RULE_IDS } from "../../engine/rulePath";
 import { useLayout } from "../../hooks/useLayout";
 import { formatFieldValue } from "../../i18n/caseText";
-import { formatNews2Total, formatRuleStep } from "../../i18n/evaluationText";
+import { formatNews2Total, formatRuleStepParagraph } from "../../i18n/evaluationText";
 import { AppText } from "../common/AppText";
 import { Card } from "../common/Card";
 import { LevelBadge } from "../common/LevelBadge";
@@ -18,11 +18,7 @@ function findStep(record, ruleId) {
 
 function formatStepCell(t, record, ruleId) {
   const step = findStep(record, ruleId);
-  if (!step) {
-    return t("compare.stepNotUsed");
-  }
-  const { sentences, detail } = formatRuleStep(t, step, record);
-  return step.level === null ? sentences[0] : `${[...sentences, detail].join(". ")}.`;
+  return step ? formatRuleStepParagraph(t, step, record) : t("compare.stepNotUsed");
 }
 
 function ColumnHeadings({ records, hasLabelColumn }) {
@@ -69,7 +65,7 @@ export function PresetComparison({ records }) {
       >
         <View style={styles.table}>
           <ColumnHeadings records={records} hasLabelColumn={!isNarrow} />
-          {["ageYears", ...ASSESSMENT_FIELD_NAMES].map((fieldName) => (
+          {CLINICAL_FIELD_NAMES.map((fieldName) => (
             <ComparisonRow
               key={fieldName}
               label={t(`field.${fieldName}.label`)}

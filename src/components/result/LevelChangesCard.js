@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 
 import { SPACING } from "../../constants/theme";
 import { findLevelChanges } from "../../engine/findLevelChanges";
-import { compareAcuity } from "../../engine/override";
+import { compareAcuity } from "../../engine/compareAcuity";
 import { formatLevelChange } from "../../i18n/evaluationText";
 import { AppText } from "../common/AppText";
 import { Card } from "../common/Card";

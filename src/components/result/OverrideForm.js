@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { BANNER_APPEARANCES } from "../../constants/bannerAppearances";
 import { SPACING } from "../../constants/theme";
 import { TEXT_FIELDS } from "../../engine/caseFields";
+import { isErrorVisible } from "../../engine/caseForm";
 import { isLowerAcuityOverride, parseOverride } from "../../engine/override";
 import { countCharacters } from "../../engine/parseTextInput";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
@@ -28,20 +29,27 @@ function LowerAcuityBanner({ record }) {
 }
 
 /** `input` is { finalLevel, reasonText }. `onSave` is called only with a valid override. */
-export function OverrideForm({ record, input, isSaving, onChange, onCancel, onSave }) {
+export function OverrideForm({
+  record,
+  input,
+  isSaving,
+  onChange,
+  onReasonLayout,
+  onCancel,
+  onSave,
+}) {
   const { t } = useTranslation();
   const [isSubmitted, setIsSubmitted] = useState(false);
   const { suggestedLevel } = record.evaluation;
   const { finalLevel, reasonText } = input;
   const { overrideReason, levelError, reasonError } = parseOverride({ ...input, suggestedLevel });
-  const isVisible = (error) => error !== null && (isSubmitted || error.isImmediate);
 
   const captions = { [suggestedLevel]: t("level.suggested") };
   if (levelError === null) {
     captions[finalLevel] = t(`level.name.${finalLevel}`);
   }
 
-  const submit = () => {
+  const submitOverride = () => {
     setIsSubmitted(true);
     if (levelError === null && reasonError === null) {
       onSave(finalLevel, overrideReason);
@@ -58,26 +66,34 @@ export function OverrideForm({ record, input, isSaving, onChange, onCancel, onSa
           captions={captions}
           onChange={(level) => onChange({ ...input, finalLevel: level })}
         />
-        <FieldMessage error={isVisible(levelError) ? t(`override.${levelError.code}`) : null} />
+        <FieldMessage
+          error={isErrorVisible(levelError, isSubmitted) ? t(`override.${levelError.code}`) : null}
+        />
       </View>
       {isLowerAcuityOverride(finalLevel, suggestedLevel) && <LowerAcuityBanner record={record} />}
-      <TextField
-        multiline
-        InputComponent={BottomSheetTextInput}
-        label={t("override.reason")}
-        labelAccessory={
-          <AppText size="caption" isSecondary>
-            {`${countCharacters(reasonText)} / ${TEXT_FIELDS.overrideReason.maxLength}`}
-          </AppText>
-        }
-        value={reasonText}
-        hint={t("override.reasonHint", TEXT_FIELDS.overrideReason)}
-        error={isVisible(reasonError) ? formatInputError(t, "overrideReason", reasonError) : null}
-        onChangeText={(text) => onChange({ ...input, reasonText: text })}
-      />
+      <View onLayout={onReasonLayout}>
+        <TextField
+          multiline
+          InputComponent={BottomSheetTextInput}
+          label={t("override.reason")}
+          labelAccessory={
+            <AppText size="caption" isSecondary>
+              {`${countCharacters(reasonText)} / ${TEXT_FIELDS.overrideReason.maxLength}`}
+            </AppText>
+          }
+          value={reasonText}
+          hint={t("override.reasonHint", TEXT_FIELDS.overrideReason)}
+          error={
+            isErrorVisible(reasonError, isSubmitted)
+              ? formatInputError(t, "overrideReason", reasonError)
+              : null
+          }
+          onChangeText={(text) => onChange({ ...input, reasonText: text })}
+        />
+      </View>
       <ButtonRow>
         <AppButton label={t("common.cancel")} variant="outline" onPress={onCancel} />
-        <AppButton label={t("common.save")} isBusy={isSaving} onPress={submit} />
+        <AppButton label={t("common.save")} isBusy={isSaving} onPress={submitOverride} />
       </ButtonRow>
     </>
   );

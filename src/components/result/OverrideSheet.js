@@ -10,18 +10,15 @@ import { OverrideForm } from "./OverrideForm";
 
 const BLANK_INPUT = { finalLevel: null, reasonText: "" };
 
-/** Dismissing the sheet keeps its input for the next opening. Only Cancel clears it. */
+/** Closing the sheet keeps its input, and leaving the screen with a typed reason asks first. */
 export function OverrideSheet({ record, isOpen, isSaving, onClose, onSave }) {
   const { t } = useTranslation();
   const [input, setInput] = useState(BLANK_INPUT);
+  const [reasonOffset, setReasonOffset] = useState(0);
 
-  const dismiss = () => {
+  const closeSheet = () => {
     Keyboard.dismiss();
     onClose();
-  };
-  const cancel = () => {
-    setInput(BLANK_INPUT);
-    dismiss();
   };
 
   return (
@@ -29,13 +26,14 @@ export function OverrideSheet({ record, isOpen, isSaving, onClose, onSave }) {
       {isOpen && (
         <Animated.View exiting={FadeOut} style={StyleSheet.absoluteFill}>
           <TapGuard>
-            <Sheet title={t("override.title")} onDismiss={dismiss}>
+            <Sheet title={t("override.title")} inputOffset={reasonOffset} onDismiss={closeSheet}>
               <OverrideForm
                 record={record}
                 input={input}
                 isSaving={isSaving}
                 onChange={setInput}
-                onCancel={cancel}
+                onCancel={closeSheet}
+                onReasonLayout={({ nativeEvent }) => setReasonOffset(nativeEvent.layout.y)}
                 onSave={onSave}
               />
             </Sheet>

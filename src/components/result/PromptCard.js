@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { RADIUS, SPACING } from "../../constants/theme";
@@ -8,7 +9,7 @@ import { Icon } from "../common/Icon";
 import { LinkButton } from "../common/LinkButton";
 
 /** `prompts` is a result of formatPrompts, and `link` is an optional { label, onPress }. */
-export function PromptCard({ title, prompts, link }) {
+export const PromptCard = memo(function PromptCard({ title, prompts, link }) {
   const { colors, tones } = useTheme();
   const { isTextOnly } = useLayout();
 
@@ -33,7 +34,7 @@ export function PromptCard({ title, prompts, link }) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { ACUITY_APPEARANCES } from "../../constants/acuityAppearances";
 import { RADIUS, SPACING, TEXT_SIZES, TOUCH_TARGET_SIZE } from "../../constants/theme";
 import { LEVELS } from "../../engine/caseFields";
-import { compareAcuity } from "../../engine/override";
+import { compareAcuity } from "../../engine/compareAcuity";
 import { useLayout } from "../../hooks/useLayout";
 import { useTheme } from "../../hooks/useTheme";
 import { formatList } from "../../i18n/caseText";

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Divider } from "react-native-paper";
 
 import { BANNER_APPEARANCES } from "../../constants/bannerAppearances";
-import { SPACING } from "../../constants/theme";
+import { SPACING, SYMBOL_SIZES } from "../../constants/theme";
 import { useLayout } from "../../hooks/useLayout";
 import { formatRuleOutcomes, RULE_VALUES } from "../../i18n/ruleText";
 import { AppText } from "../common/AppText";
@@ -30,7 +30,11 @@ export function RuleCard({ ruleId }) {
     <Card>
       <View style={!isTextOnly && styles.header}>
         {appearance ? (
-          <IconCircle name={appearance.icon} toneName={appearance.toneName} diameter={32} />
+          <IconCircle
+            name={appearance.icon}
+            toneName={appearance.toneName}
+            diameter={SYMBOL_SIZES.sm}
+          />
         ) : (
           <StepMarker ruleId={ruleId} isActive />
         )}

@@ -1,12 +1,11 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useCaseCounts } from "../../hooks/useCaseCounts";
+import { useDeletion } from "../../hooks/useDeletion";
 import { useExport } from "../../hooks/useExport";
 import { useServices } from "../../hooks/useServices";
 import { deleteAllCases } from "../../services/caseService";
-import { showToast } from "../../stores/toastStore";
 import { ExportProgress } from "../common/ExportProgress";
 import { ListCard } from "../common/ListCard";
 import { ListRow } from "../common/ListRow";
@@ -19,11 +18,11 @@ export function DataCard() {
   const [exportJson, progress] = useExport("json");
   const [isDeleteOpen, setIsDeleteOpen] = useState(false);
 
-  const [deleteAll, isDeleting] = useAsyncAction(async () => {
-    await deleteAllCases(services);
-    setIsDeleteOpen(false);
-    showToast("toast.allDeleted");
-  }, "toast.deleteFailed");
+  const [confirmDeletion, isDeleting] = useDeletion({
+    deleteData: () => deleteAllCases(services),
+    successKey: "toast.allDeleted",
+    onDeleted: () => setIsDeleteOpen(false),
+  });
 
   return (
     <>
@@ -54,7 +53,7 @@ export function DataCard() {
           confirmLabel={t("settings.deleteAllConfirm")}
           isBusy={isDeleting}
           onCancel={() => setIsDeleteOpen(false)}
-          onConfirm={deleteAll}
+          onConfirm={confirmDeletion}
         />
       )}
     </>

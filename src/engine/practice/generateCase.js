@@ -1,6 +1,6 @@
 import { NUMBER_FIELDS } from "../caseFields";
 import { BLANK_CASE_VALUES } from "../caseForm";
-import { BOUNDARY_VALUES } from "../findLevelChanges";
+import { BOUNDARY_VALUES } from "../boundaryValues";
 import { pickInteger, pickItem } from "./random";
 
 const BOUNDARY_PROBABILITY = 0.35;

@@ -1,4 +1,4 @@
-import { compareAcuity } from "../override";
+import { compareAcuity } from "../compareAcuity";
 import { getDecidingStep } from "../rulePath";
 import { PRACTICE_RULE_IDS } from "./roundCode";
 

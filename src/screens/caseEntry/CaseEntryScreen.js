@@ -10,10 +10,11 @@ import { VitalSignsCard } from "../../components/caseEntry/VitalSignsCard";
 import { Columns } from "../../components/common/Columns";
 import { ScreenFrame } from "../../components/common/ScreenFrame";
 import { ScreenScroll } from "../../components/common/ScreenScroll";
-import { useAsyncAction } from "../../hooks/useAsyncAction";
+
 import { useCaseDraft } from "../../hooks/useCaseDraft";
 import { CaseFormContext } from "../../hooks/useCaseForm";
 import { useFieldFocus } from "../../hooks/useFieldFocus";
+import { selectIsValid } from "../../stores/createCaseFormStore";
 
 /** Params: `presetId` or `draft` fills the form, and `focusFieldName` moves to a field. */
 export function CaseEntryScreen({ navigation, route: { params } }) {
@@ -22,11 +23,15 @@ export function CaseEntryScreen({ navigation, route: { params } }) {
   const { scrollRef, contentRef, fieldFocus } = useFieldFocus();
   const form = useMemo(() => ({ store, fieldFocus }), [store, fieldFocus]);
 
-  const [evaluate, isSaving] = useAsyncAction(async () => {
+  const saveAndOpenResult = async () => {
+    // The button is disabled one render after the keystroke that invalidates the form.
+    if (!selectIsValid(store.getState())) {
+      return;
+    }
     Keyboard.dismiss();
     await saveDraft();
     navigation.navigate("Result", { caseId });
-  });
+  };
 
   useEffect(() => {
     if (params?.focusFieldName) {
@@ -44,7 +49,7 @@ export function CaseEntryScreen({ navigation, route: { params } }) {
         <ScreenScroll ref={scrollRef} contentRef={contentRef} hasInputs hasColumns>
           <Columns start={<CaseCard />} end={<VitalSignsCard />} startFooter={<AssessmentCard />} />
         </ScreenScroll>
-        <FormFooter isSaving={isSaving} onEvaluate={evaluate} />
+        <FormFooter onEvaluate={saveAndOpenResult} />
         <UnsavedFormGuard />
       </ScreenFrame>
     </CaseFormContext>

@@ -18,14 +18,14 @@ import { SPACING } from "../../constants/theme";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useLayout } from "../../hooks/useLayout";
 import { useServices } from "../../hooks/useServices";
-import { acceptDisclaimer } from "../../stores/settingsStore";
+import { acceptDisclaimer } from "../../services/acceptDisclaimer";
 
 export function DisclaimerScreen() {
   const { t } = useTranslation();
   const services = useServices();
   const { isNarrow } = useLayout();
   const [isChecked, setIsChecked] = useState(false);
-  const [accept] = useAsyncAction(() => acceptDisclaimer(services));
+  const [saveAcceptance] = useAsyncAction(() => acceptDisclaimer(services));
 
   return (
     <ScreenFrame header={<SafeEdges hasTop />}>
@@ -47,7 +47,11 @@ export function DisclaimerScreen() {
             {t("disclaimer.understand")}
           </AppText>
         </Touchable>
-        <AppButton label={t("disclaimer.continue")} isDisabled={!isChecked} onPress={accept} />
+        <AppButton
+          label={t("disclaimer.continue")}
+          isDisabled={!isChecked}
+          onPress={saveAcceptance}
+        />
       </ActionBar>
     </ScreenFrame>
   );

@@ -35,6 +35,10 @@ export function HistoryScreen({ navigation }) {
     );
   }
   if (!history.list.data.hasCases) {
+    // Otherwise the deleted case would still be selected when the next case is added.
+    if (selectedCaseId !== null) {
+      setSelectedCaseId(null);
+    }
     return (
       <ScreenFrame title={t("tab.History")}>
         <EmptyState

@@ -12,6 +12,7 @@ import { ScreenScroll } from "../../components/common/ScreenScroll";
 import { CaseHeading } from "../../components/result/CaseHeading";
 import { EvaluationCards } from "../../components/result/EvaluationCards";
 import { OverrideSheet } from "../../components/result/OverrideSheet";
+import { SYMBOL_SIZES } from "../../constants/theme";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useCaseRecord } from "../../hooks/useCaseRecord";
 import { useDecision } from "../../hooks/useDecision";
@@ -23,7 +24,7 @@ const REPEATED_LEVEL_MIN_BANNER_COUNT = 3;
 export function ResultScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();
   const query = useCaseRecord(params.caseId);
-  const [decide, isSaving] = useDecision(params.caseId);
+  const [saveDecision, isSaving] = useDecision(params.caseId);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const record = query.data;
   useAnnouncement(record && formatSuggestedLevel(t, record.evaluation.suggestedLevel));
@@ -38,7 +39,7 @@ export function ResultScreen({ navigation, route: { params } }) {
           triageCase={triageCase}
           accessory={
             banners.length >= REPEATED_LEVEL_MIN_BANNER_COUNT && (
-              <LevelBadge level={suggestedLevel} size={40} />
+              <LevelBadge level={suggestedLevel} size={SYMBOL_SIZES.md} />
             )
           }
         />
@@ -51,7 +52,11 @@ export function ResultScreen({ navigation, route: { params } }) {
             variant="outline"
             onPress={() => setIsSheetOpen(true)}
           />
-          <AppButton label={t("result.confirm")} onPress={() => decide(suggestedLevel, null)} />
+          <AppButton
+            label={t("result.confirm")}
+            isBusy={isSaving}
+            onPress={() => saveDecision(suggestedLevel, null)}
+          />
         </ButtonRow>
       </ActionBar>
     </>
@@ -73,7 +78,7 @@ export function ResultScreen({ navigation, route: { params } }) {
         isOpen={isSheetOpen && Boolean(record)}
         isSaving={isSaving}
         onClose={() => setIsSheetOpen(false)}
-        onSave={decide}
+        onSave={saveDecision}
       />
     </>
   );

@@ -17,16 +17,16 @@ export function DatabaseErrorScreen({ error, onRetry }) {
   const [isResetOpen, setIsResetOpen] = useState(false);
   const cause = error instanceof NewerDatabaseError ? "newer" : "unreadable";
 
-  const [retry, isRetrying] = useAsyncAction(async () => {
+  const [retryStartup, isRetrying] = useAsyncAction(async () => {
     const hasStarted = await onRetry();
     if (!hasStarted) {
       showToast("databaseError.retryFailed");
     }
   });
-  const [reset, isResetting] = useAsyncAction(async () => {
+  const [resetAndStart, isResetting] = useAsyncAction(async () => {
     await resetDatabase(services);
     setIsResetOpen(false);
-    await retry();
+    await retryStartup();
   }, "toast.deleteFailed");
 
   return (
@@ -35,7 +35,12 @@ export function DatabaseErrorScreen({ error, onRetry }) {
       title={t(`databaseError.${cause}.title`)}
       message={t(`databaseError.${cause}.message`)}
     >
-      <AppButton label={t("common.retry")} icon="refresh" isBusy={isRetrying} onPress={retry} />
+      <AppButton
+        label={t("common.retry")}
+        icon="refresh"
+        isBusy={isRetrying}
+        onPress={retryStartup}
+      />
       <AppButton
         label={t("databaseError.reset")}
         variant="dangerOutline"
@@ -48,7 +53,7 @@ export function DatabaseErrorScreen({ error, onRetry }) {
           confirmLabel={t("databaseError.resetConfirm")}
           isBusy={isResetting}
           onCancel={() => setIsResetOpen(false)}
-          onConfirm={reset}
+          onConfirm={resetAndStart}
         />
       )}
     </FailureFrame>

@@ -1,10 +1,11 @@
 import { getLocales } from "expo-localization";
 
-const SUPPORTED_LANGUAGES = ["en", "ar"];
+import { LANGUAGES } from "../../i18n/i18n";
+
 const DEFAULT_LANGUAGE = "en";
 
 /** Returns the first supported language in the device's order of preference. */
 export function getDeviceLanguage() {
   const languageCodes = getLocales().map((locale) => locale.languageCode);
-  return languageCodes.find((code) => SUPPORTED_LANGUAGES.includes(code)) ?? DEFAULT_LANGUAGE;
+  return languageCodes.find((code) => LANGUAGES.includes(code)) ?? DEFAULT_LANGUAGE;
 }

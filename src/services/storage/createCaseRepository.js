@@ -47,14 +47,12 @@ export function createCaseRepository({ withConnection, withTransaction }) {
 
     async deleteCase(caseId) {
       await runWrite(writes.deleteCase, caseId);
-      notifyListeners();
-      await vacuumDatabase();
+      await vacuumDatabase().finally(notifyListeners);
     },
 
     async deleteAllCases() {
       await runWrite(writes.deleteAllCases);
-      notifyListeners();
-      await vacuumDatabase();
+      await vacuumDatabase().finally(notifyListeners);
     },
 
     /** Calls `listener` after each committed write. Returns the unsubscribe function. */

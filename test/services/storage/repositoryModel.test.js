@@ -61,12 +61,12 @@ async function applyRestart(model, system) {
   Object.assign(system, await openStorage(system.sqlite));
 }
 
-function weighOperation(weight, apply, argument = fc.constant(null)) {
+function createWeightedOperation(weight, apply, argument = fc.constant(null)) {
   return { weight, arbitrary: fc.record({ apply: fc.constant(apply), argument }) };
 }
 
 const operationArbitrary = fc.oneof(
-  weighOperation(
+  createWeightedOperation(
     8,
     applySaveDraft,
     fc.record({
@@ -78,7 +78,7 @@ const operationArbitrary = fc.oneof(
       updatedAt: timeArbitrary,
     }),
   ),
-  weighOperation(
+  createWeightedOperation(
     10,
     applySaveDecision,
     fc.record({
@@ -88,9 +88,9 @@ const operationArbitrary = fc.oneof(
       decidedAt: timeArbitrary,
     }),
   ),
-  weighOperation(2, applyDeleteCase, idArbitrary),
-  weighOperation(1, applyDeleteAllCases),
-  weighOperation(1, applyRestart),
+  createWeightedOperation(2, applyDeleteCase, idArbitrary),
+  createWeightedOperation(1, applyDeleteAllCases),
+  createWeightedOperation(1, applyRestart),
 );
 
 async function expectRepositoryToMatchModel(caseRepository, model) {
