@@ -12,7 +12,14 @@ import {
   renderPresetResult,
   renderTab,
 } from "../support/flows";
-import { pressButton, pressRadio, replaceText, waitUntilIdle } from "../support/interactions";
+import {
+  pressBack,
+  pressButton,
+  pressRadio,
+  pressTab,
+  replaceText,
+  waitUntilIdle,
+} from "../support/interactions";
 import {
   getByRole,
   getField,
@@ -118,9 +125,9 @@ describe("a screen transition", () => {
     const springSpy = jest.spyOn(Animated, "spring").mockClear();
     const timingSpy = jest.spyOn(Animated, "timing").mockClear();
     await pressButton("Practice");
-await pressBack();
-await pressTab("Settings");
-await pressButton(/Delete all cases/);
+    await pressBack();
+    await pressTab("Settings");
+    await pressButton(/Delete all cases/);
     const timedCalls = timingSpy.mock.calls.filter(([, { duration }]) => duration > 0);
     return [...springSpy.mock.calls, ...timedCalls];
   }
