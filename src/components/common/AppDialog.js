@@ -6,6 +6,7 @@ import { Modal, Portal } from "react-native-paper";
 import { LAYOUT, RADIUS, SPACING } from "../../constants/theme";
 import { useAccessibilityFocus } from "../../hooks/useAccessibilityFocus";
 import { useKeyboardOverlap } from "../../hooks/useKeyboardOverlap";
+import { useLayout } from "../../hooks/useLayout";
 import { useTheme } from "../../hooks/useTheme";
 import { registerOpenDialog } from "../../stores/dialogStore";
 import { AppText } from "./AppText";
@@ -24,9 +25,12 @@ function DialogTitle({ title }) {
 export function AppDialog({ title, buttons, onDismiss, children }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { isTextOnly } = useLayout();
   const keyboardOverlap = useKeyboardOverlap();
   // Paper's iOS Surface applies width and maxWidth to different views, so the width is computed.
   const width = Math.min(LAYOUT.dialogMaxWidth, useWindowDimensions().width - 2 * SPACING.lg);
+  // Above the keyboard, or with very large text, fixed buttons would leave no room for an input.
+  const areButtonsFixed = keyboardOverlap === 0 && !isTextOnly;
   const buttonRow = <ButtonRow>{buttons}</ButtonRow>;
 
   useEffect(() => registerOpenDialog(), []);
@@ -44,10 +48,9 @@ export function AppDialog({ title, buttons, onDismiss, children }) {
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <DialogTitle title={title} />
             {children}
-            {/* Above the keyboard there may be no room for fixed buttons. */}
-            {keyboardOverlap > 0 && buttonRow}
+            {!areButtonsFixed && buttonRow}
           </ScrollView>
-          {keyboardOverlap === 0 && buttonRow}
+          {areButtonsFixed && buttonRow}
         </View>
       </Modal>
     </Portal>

@@ -31,5 +31,5 @@ const styles = StyleSheet.create({
     padding: SPACING.xl,
   },
   text: { gap: SPACING.xs, width: "100%", maxWidth: 400 },
-  buttons: { gap: SPACING.md, maxWidth: "100%" },
+  buttons: { gap: SPACING.md, minWidth: 160, maxWidth: "100%" },
 });

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 
 import { SPACING } from "../../constants/theme";
 import { SEARCH_DEBOUNCE_MS } from "../../constants/timing";
+import { useLayout } from "../../hooks/useLayout";
 import { Icon } from "../common/Icon";
 import { IconButton } from "../common/IconButton";
 import { TextField } from "../common/TextField";
@@ -11,6 +12,7 @@ import { TextField } from "../common/TextField";
 /** Holds its own text, so that typing does not re-render the list. `onSearch` must be stable. */
 export function SearchField({ initialText, onSearch }) {
   const { t } = useTranslation();
+  const { isNarrow } = useLayout();
   const [text, setText] = useState(initialText);
 
   useEffect(() => {
@@ -21,7 +23,7 @@ export function SearchField({ initialText, onSearch }) {
   return (
     <TextField
       aria-label={t("history.search")}
-      placeholder={t("history.search")}
+      placeholder={t(isNarrow ? "history.searchShort" : "history.search")}
       value={text}
       onChangeText={setText}
       returnKeyType="search"
