@@ -7,6 +7,10 @@ export const DEVICES = {
   "phone-dark": { ...PHONE, colorScheme: "dark" },
   "phone-small": SMALL_PHONE,
   "phone-large-text": { ...SMALL_PHONE, fontScale: 2 },
+  "phone-landscape": {
+    viewport: { width: 844, height: 390 },
+    insets: { left: 47, right: 47, bottom: 21 },
+  },
   "tablet-portrait": {
     viewport: { width: 820, height: 1180 },
     insets: TABLET_INSETS,

@@ -15,11 +15,12 @@ export const PRESSED_OPACITY = 0.6;
 export const CARD_SHADOW = "0 1px 2px rgba(15, 22, 32, 0.1)";
 
 export const LAYOUT = {
-  // Widths in points at the default text size; see useLayout.
+  // Sizes in points at the default text size; see useLayout.
   textOnlyMaxWidth: 220,
   narrowMaxWidth: 340,
   wideMinWidth: 680,
   splitMinWidth: 640,
+  splitMinHeight: 480,
   railMinWidth: 600,
   railWidth: 88,
   listPaneWidth: 380,

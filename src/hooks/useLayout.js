@@ -8,7 +8,7 @@ export const PaneWidthContext = createContext(null);
 
 /** Larger text counts as less width, so it gets the layout of a smaller screen. */
 export function useLayout() {
-  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const { width: windowWidth, height, fontScale } = useWindowDimensions();
   const width = useContext(PaneWidthContext) ?? windowWidth;
   const scaledWidth = width / Math.max(fontScale, 1);
   return {
@@ -18,7 +18,7 @@ export function useLayout() {
     // Decorative icons give way to the text, so that words do not break.
     isTextOnly: scaledWidth <= LAYOUT.textOnlyMaxWidth,
     isNarrow: scaledWidth <= LAYOUT.narrowMaxWidth,
-    isSplit: scaledWidth >= LAYOUT.splitMinWidth,
+    isSplit: scaledWidth >= LAYOUT.splitMinWidth && height >= LAYOUT.splitMinHeight,
     isWide: scaledWidth >= LAYOUT.wideMinWidth,
   };
 }

@@ -67,6 +67,15 @@ describe("History on a tablet", () => {
     expect(getByRole("heading", translate("caseDetail.enteredValues"))).toBeOnTheScreen();
   });
 
+  it("opens Case detail as a screen on a phone in landscape", async () => {
+    const records = [createConfirmedRecord()];
+    await renderTab("History", { records, windowSize: { width: 844, height: 390 } });
+
+    await openFirstCase();
+
+    expect(getScreenTitle()).toBe("Case detail");
+  });
+
   it("clears the pane when its case is deleted", async () => {
     const records = [createConfirmedRecord({ id: "a" }), createConfirmedRecord({ id: "b" })];
     await renderTab("History", { records, windowSize: TABLET_LANDSCAPE });
