@@ -19,7 +19,7 @@ function createTranslator(language) {
 }
 
 /** Matches text that starts with `text`, ignoring the bidirectional controls added at render. */
-export function createTextPattern(text, { isExact = false } = {}) {
+function createTextPattern(text, { isExact = false } = {}) {
   const characters = [...text].map((character) => character.replace(/[.*+?^${}()|[\]\\/]/, "\\$&"));
   return new RegExp(`^${["", ...characters, ""].join(BIDI_CONTROLS)}${isExact ? "$" : ""}`);
 }

@@ -175,9 +175,7 @@ async function visitPracticeScreens(driver, onScreen) {
   await onScreen("practice-question");
   for (let caseNumber = 1; caseNumber <= 10; caseNumber += 1) {
     await driver.chooseLevel("practice.question", 3);
-    if (caseNumber <= 3) {
-      await onScreen(`practice-feedback-${caseNumber}`);
-    }
+    await onScreen(`practice-feedback-${caseNumber}`);
     await driver.press(caseNumber < 10 ? "practice.next" : "practice.finish");
   }
   await onScreen("practice-summary");

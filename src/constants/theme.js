@@ -29,6 +29,12 @@ export const LAYOUT = {
   contentMaxWidth: 1080,
 };
 
+export const CENTERED_COLUMN = {
+  width: "100%",
+  maxWidth: LAYOUT.columnMaxWidth,
+  alignSelf: "center",
+};
+
 export const FONTS = {
   regular: "IBMPlexSansArabic_400Regular",
   bold: "IBMPlexSansArabic_600SemiBold",

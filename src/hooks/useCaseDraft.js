@@ -8,7 +8,7 @@ import { saveEvaluatedDraft } from "../services/caseService";
 import { createCaseFormStore } from "../stores/createCaseFormStore";
 import { useServices } from "./useServices";
 
-function createSession({ draft, presetId }, t, generateId) {
+function createDraftState({ draft, presetId }, t, generateId) {
   if (draft) {
     const isLabelEdited = draft.label !== formatComplaint(t, draft.complaint);
     return {
@@ -36,7 +36,7 @@ export function useCaseDraft(source) {
   const { t } = useTranslation();
   const services = useServices();
   const [{ caseId, sourcePresetId, isExisting, store }] = useState(() =>
-    createSession(source, t, services.generateId),
+    createDraftState(source, t, services.generateId),
   );
 
   async function saveDraft() {

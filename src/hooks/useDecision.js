@@ -7,8 +7,8 @@ import { useAsyncAction } from "./useAsyncAction";
 import { useServices } from "./useServices";
 
 /**
- * Returns [saveDecision, isSaving]. `saveDecision(finalLevel, overrideReason)` stores the decision and resets
- * the stack, so that Back cannot reach the form or the Result of a decided case.
+ * Returns [saveDecision, isSaving]. `saveDecision(finalLevel, overrideReason)` stores the decision
+ * and resets the stack, so that Back cannot reach the form or the Result of a decided case.
  */
 export function useDecision(caseId) {
   const services = useServices();

@@ -22,6 +22,14 @@ export function formatSuggestedLevel(t, level) {
   return t("level.suggestedNumberAndName", { level, name: t(`level.name.${level}`) });
 }
 
+/** Formats "Suggested 2, final 4", or "Suggested 2" without a `finalLevel`. */
+export function formatLevelPair(t, { suggestedLevel, finalLevel }) {
+  return t(finalLevel ? "history.levels" : "history.suggestedLevel", {
+    suggestedLevel,
+    finalLevel,
+  });
+}
+
 export function formatList(t, items) {
   return items.join(t("common.listSeparator"));
 }

@@ -12,11 +12,16 @@ import {
 } from "../engine/thresholds";
 import { formatFieldValue, formatFinding, formatInlineNumber, formatList } from "./caseText";
 
+/** Formats an adult's total, or its lower bound, such as "NEWS2 is at least 11". */
+export function formatNews2Sentence(t, { news2Total, news2Parts }) {
+  const key = news2Total === null ? "reason.news2Minimum" : "reason.news2Total";
+  return t(key, { total: sumNews2Parts(news2Parts) });
+}
+
 export function formatReason(t, reason, { triageCase, evaluation }) {
   const { ruleId, condition } = REASONS[reason];
   if (ruleId === "news2Floor") {
-    const key = evaluation.news2Total === null ? "reason.news2Minimum" : "reason.news2Total";
-    return t(key, { total: sumNews2Parts(evaluation.news2Parts) });
+    return formatNews2Sentence(t, evaluation);
   }
   if (condition && condition.operator !== "equals") {
     return formatFinding(t, { ...condition, value: triageCase[condition.fieldName] });

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-import { LAYOUT, SPACING } from "../../constants/theme";
+import { CENTERED_COLUMN, SPACING } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
 import { SafeEdges } from "./SafeEdges";
 
@@ -20,9 +20,7 @@ export function ActionBar({ children }) {
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1 },
   content: {
-    width: "100%",
-    maxWidth: LAYOUT.columnMaxWidth,
-    alignSelf: "center",
+    ...CENTERED_COLUMN,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
     gap: SPACING.sm,

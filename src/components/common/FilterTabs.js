@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { TAB_ROLE } from "../../constants/accessibility";
-import { LAYOUT, SPACING } from "../../constants/theme";
+import { CENTERED_COLUMN, SPACING } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
 import { AppText } from "./AppText";
 import { SafeEdges } from "./SafeEdges";
@@ -51,7 +51,7 @@ export function FilterTabs({ options, value, onChange }) {
 
 const styles = StyleSheet.create({
   bar: { borderBottomWidth: 1 },
-  scroll: { width: "100%", maxWidth: LAYOUT.columnMaxWidth, alignSelf: "center" },
+  scroll: CENTERED_COLUMN,
   content: { flexGrow: 1 },
   tabList: { flexDirection: "row", flexGrow: 1 },
   tab: {

@@ -19,7 +19,6 @@ export function TextField({
   endAccessory,
   InputComponent = TextInput,
   inputStyle,
-  style,
   ...inputProps
 }) {
   const { colors, isRightToLeft } = useTheme();
@@ -43,7 +42,7 @@ export function TextField({
   );
 
   return (
-    <View style={[styles.field, style]}>
+    <View style={styles.field}>
       {label !== undefined && <FieldLabel accessory={labelAccessory}>{label}</FieldLabel>}
       <PaperTextInput
         mode="outlined"

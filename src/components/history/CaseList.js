@@ -1,7 +1,7 @@
 import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { LAYOUT, SPACING } from "../../constants/theme";
+import { CENTERED_COLUMN, SPACING } from "../../constants/theme";
 import { QueryState } from "../common/QueryState";
 import { SafeEdges } from "../common/SafeEdges";
 
@@ -46,9 +46,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { paddingBottom: SPACING.md },
   content: {
-    width: "100%",
-    maxWidth: LAYOUT.columnMaxWidth,
-    alignSelf: "center",
+    ...CENTERED_COLUMN,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.md,
   },

@@ -5,7 +5,7 @@ import { RADIUS, SPACING } from "../../constants/theme";
 import { useLayout } from "../../hooks/useLayout";
 import { useServices } from "../../hooks/useServices";
 import { useTheme } from "../../hooks/useTheme";
-import { formatList } from "../../i18n/caseText";
+import { formatLevelPair, formatList } from "../../i18n/caseText";
 import { formatShortDateTime } from "../../i18n/formatDate";
 import { AppText } from "../common/AppText";
 import { LevelBadge } from "../common/LevelBadge";
@@ -31,10 +31,7 @@ export function CaseRow({ item, isSelected, hasReason, ...touchableProps }) {
   const { fontScale } = useLayout();
   const date = formatShortDateTime(t, item.createdAt, getCurrentTime());
   const reason = hasReason ? item.overrideReason : null;
-  const levels = t(item.finalLevel === null ? "history.suggestedLevel" : "history.levels", {
-    suggestedLevel: item.suggestedLevel,
-    finalLevel: item.finalLevel,
-  });
+  const levels = formatLevelPair(t, item);
   const labelParts = [item.label, t(`caseState.${item.state}`), levels, date, reason];
 
   return (

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { LAYOUT, SPACING } from "../../constants/theme";
+import { CENTERED_COLUMN, SPACING } from "../../constants/theme";
 import { CASE_STATES } from "../../engine/caseFields";
 import { useLayout } from "../../hooks/useLayout";
 import { AppButton } from "../common/AppButton";
@@ -91,9 +91,7 @@ export function HistoryList({ history, selectedCaseId, onOpen, onDeleted }) {
 
 const styles = StyleSheet.create({
   search: {
-    width: "100%",
-    maxWidth: LAYOUT.columnMaxWidth,
-    alignSelf: "center",
+    ...CENTERED_COLUMN,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.md,
   },

@@ -6,6 +6,7 @@ import { isAdult } from "../../engine/conditions";
 import { sumNews2Parts } from "../../engine/news2";
 import { ADULT_MIN_AGE, NEWS2_PARAMETERS } from "../../engine/thresholds";
 import { formatFieldValue } from "../../i18n/caseText";
+import { formatNews2Sentence } from "../../i18n/evaluationText";
 import { AppText } from "../common/AppText";
 import { Card } from "../common/Card";
 import { PointsBadge } from "../common/PointsBadge";
@@ -13,10 +14,9 @@ import { ValueRow } from "../common/ValueRow";
 import { BandPill } from "./BandPill";
 import { RangeBar } from "./RangeBar";
 
-function Total({ evaluation: { news2Total, news2Parts, news2Band } }) {
+function Total({ evaluation }) {
   const { t } = useTranslation();
-  const sum = sumNews2Parts(news2Parts);
-  const isMinimum = news2Total === null;
+  const { news2Total, news2Parts, news2Band } = evaluation;
 
   return (
     <View style={styles.total}>
@@ -24,16 +24,16 @@ function Total({ evaluation: { news2Total, news2Parts, news2Band } }) {
       <View
         accessible
         role="img"
-        aria-label={t(isMinimum ? "reason.news2Minimum" : "reason.news2Total", { total: sum })}
+        aria-label={formatNews2Sentence(t, evaluation)}
         style={styles.total}
       >
-        {isMinimum && (
+        {news2Total === null && (
           <AppText size="small" isSecondary>
             {t("news2.atLeast")}
           </AppText>
         )}
         <AppText size="display" isBold>
-          {sum}
+          {sumNews2Parts(news2Parts)}
         </AppText>
       </View>
     </View>

@@ -6,7 +6,7 @@ import { getNews2Ranges } from "../../engine/news2";
 import { useTheme } from "../../hooks/useTheme";
 
 // Returns 0 to 1, the position of `value` within `range`.
-function getPosition(fieldName, range, value) {
+function getRelativePosition(fieldName, range, value) {
   const min = Math.max(range.min, NUMBER_FIELDS[fieldName].min);
   const max = Math.min(range.max, NUMBER_FIELDS[fieldName].max);
   return (value - min) / (max - min);
@@ -20,7 +20,7 @@ export function RangeBar({ fieldName, value }) {
   return (
     <View aria-hidden style={[styles.bar, direction]}>
       {getNews2Ranges(fieldName).map((range) => {
-        const position = getPosition(fieldName, range, value);
+        const position = getRelativePosition(fieldName, range, value);
         return (
           <View
             key={range.max}

@@ -18,7 +18,7 @@ import { useCaseRecord } from "../../hooks/useCaseRecord";
 import { useDecision } from "../../hooks/useDecision";
 import { formatSuggestedLevel } from "../../i18n/caseText";
 
-// From this many banners, the level card can be below the fold, so the heading repeats the level.
+// From this many banners, the level card can be outside the viewport, so the heading repeats it.
 const REPEATED_LEVEL_MIN_BANNER_COUNT = 3;
 
 export function ResultScreen({ navigation, route: { params } }) {
