@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "../../constants/theme";
 import { useCaseForm, useFormField } from "../../hooks/useCaseForm";
+import { useLayout } from "../../hooks/useLayout";
 import { formatComplaint } from "../../i18n/caseText";
 import { IconButton } from "../common/IconButton";
 import { TextField } from "../common/TextField";
@@ -16,6 +17,7 @@ export function ComplaintField() {
   const isListed = useCaseForm((state) => state.isComplaintListed);
   const setTypedComplaint = useCaseForm((state) => state.setTypedComplaint);
   const setListedComplaint = useCaseForm((state) => state.setListedComplaint);
+  const { isTextOnly } = useLayout();
   const [isExpanded, setIsExpanded] = useState(false);
 
   const selectComplaint = useCallback(
@@ -31,7 +33,7 @@ export function ComplaintField() {
       <TextField
         ref={registerElement}
         label={t("field.complaint.label")}
-        placeholder={t("caseEntry.complaintPlaceholder")}
+        placeholder={isTextOnly ? undefined : t("caseEntry.complaintPlaceholder")}
         value={isListed ? formatComplaint(t, input) : input}
         error={errorMessage}
         onChangeText={setTypedComplaint}
